@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { getSessionToken } from '@/store/session';
+
+import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
+
+const WRITE_THROTTLE_MS = 250;
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'dupla.cache',
+  throttleTime: WRITE_THROTTLE_MS,
+  retry: removeOldestQuery,
+});
+
+/** A stored cache is discarded unless the same session and the same app version wrote it. */
+function getCacheBuster(): string {
+  return `${Constants.expoConfig?.version}:${getSessionToken()}`;
+}
+
+/** Keeps the data of a query whose last refresh failed, and skips club searches, which are one query per keystroke. */
+function shouldDehydrateQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.queryKey[0] !== 'clubs';
+}
+
+export async function restoreQueryCache(): Promise<void> {
+  await persistQueryClientRestore({ queryClient, persister, buster: getCacheBuster(), maxAge: CACHE_MAX_AGE_MS });
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+/** Writes the cache to storage whenever its data changes. Returns the function that stops doing so. */
+export function startCachePersistence(): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' && event.type !== 'removed') return;
+    void persistQueryClientSave({
+      queryClient,
+      persister,
+      buster: getCacheBuster(),
+      dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+    });
+  });
+}

@@ -1,0 +1,47 @@
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useIsSignedIn } from '@/store/session';
+
+import { apiClient } from './client';
+import { invalidateResources, queryClient } from './queryClient';
+import type { paths } from './schema';
+
+export type Me = paths['/me']['get']['responses'][200]['content']['application/json'];
+export type SettingsUpdate = NonNullable<paths['/me/settings']['patch']['requestBody']>['content']['application/json'];
+
+// Many components read the account, and each one that mounts would otherwise fetch it again.
+const ME_STALE_TIME_MS = 10_000;
+
+const meQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: async () => (await apiClient.get<Me>('/me')).data,
+  staleTime: ME_STALE_TIME_MS,
+});
+
+/** The signed-in account. The root layout loads it before any (onboarding) or (main) screen renders. */
+export function useMe(): UseQueryResult<Me> {
+  return useQuery({ ...meQuery, enabled: useIsSignedIn() });
+}
+
+export function getCachedMe(): Me | undefined {
+  return queryClient.getQueryData(meQuery.queryKey);
+}
+
+export function setCachedMe(me: Me): void {
+  queryClient.setQueryData(meQuery.queryKey, me);
+}
+
+export function useUpdateSettings(): UseMutationResult<void, Error, SettingsUpdate> {
+  return useMutation({
+    mutationFn: async (settings: SettingsUpdate) => {
+      await apiClient.patch('/me/settings', settings);
+    },
+    onSuccess: () => invalidateResources('me'),
+  });
+}
