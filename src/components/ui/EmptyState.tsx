@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+
+import { Button, type ButtonAction } from './Button';
+import { CourtIllustration } from './CourtIllustration';
+import type { IconName } from './Icon';
+import { RiseIn } from './RiseIn';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+type EmptyStateProps = {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+};
+
+export function EmptyState({
+  title,
+  message,
+  icon = 'tennisball',
+  tone = 'primary',
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <RiseIn style={styles.state}>
+      <CourtIllustration icon={icon} tone={tone} />
+      <Stack gap="xs">
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {!!message && (
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+      <Stack gap="xs" style={styles.actions}>
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="ghost" size="sm" {...secondaryAction} />}
+      </Stack>
+    </RiseIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  actions: { minWidth: '60%', maxWidth: '100%' },
+});

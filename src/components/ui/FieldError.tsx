@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconText } from './IconText';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
+  if (!message) return null;
+
+  return (
+    <View accessible role="alert">
+      <IconText icon="alert-circle" text={message} color="danger" iconColor="danger" />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOffline } from '@/store/connectivity';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import type { QueryState } from './queryState';
+import { SkeletonRows } from './SkeletonRows';
+
+type QueryViewProps<Data> = {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders a query's data when there is any, cached data included; otherwise the reason that there is none. */
+export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }: QueryViewProps<Data>): ReactElement {
+  const { t } = useTranslation(['ui', 'common']);
+  const isOffline = useIsOffline();
+  const retry = (): void => void query.refetch();
+
+  if (query.data !== undefined) return <>{children(query.data)}</>;
+  if (query.error) return <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} />;
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        tone="neutral"
+        title={t('offline.title')}
+        message={t('offline.message')}
+        action={{ label: t('common:actions.retry'), onPress: retry }}
+      />
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
+      {skeleton}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Stack, type StackProps } from './Stack';
+
+type RowProps = StackProps & { wrap?: boolean };
+
+export function Row({ gap = 'sm', align = 'center', wrap = false, style, ...stackProps }: RowProps): ReactElement {
+  return (
+    <Stack
+      gap={gap}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      {...stackProps}
+    />
+  );
+}

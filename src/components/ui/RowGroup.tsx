@@ -1,0 +1,19 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GroupedRow } from './GroupedRow';
+
+/** A card of a few rows with dividers. A list that grows uses `PagedList` instead. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <GroupedRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </GroupedRow>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { useIsOffline } from '@/store/connectivity';
+import { colors } from '@/theme';
+
+/** A pull-to-refresh control that spins for a pull only, never for a background refetch. */
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOffline = useIsOffline();
+  if (!onRefresh) return undefined;
+
+  const handleRefresh = (): void => {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  };
+
+  // An offline refetch stays paused until the connection returns.
+  return (
+    <RefreshControl
+      refreshing={isRefreshing && !isOffline}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+    />
+  );
+}
