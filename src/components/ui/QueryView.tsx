@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '@/store/connectivity';
+import { getErrorCode } from '@/api/errors';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -18,22 +18,21 @@ type QueryViewProps<Data> = {
 /** Renders a query's data when there is any, cached data included; otherwise the reason that there is none. */
 export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
-  const isOffline = useIsOffline();
   const retry = (): void => void query.refetch();
 
   if (query.data !== undefined) return <>{children(query.data)}</>;
-  if (query.error) return <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} />;
-  if (isOffline) {
+  if (getErrorCode(query.error) === 'network_error') {
     return (
       <EmptyState
         icon="cloud-offline"
         tone="neutral"
         title={t('offline.title')}
         message={t('offline.message')}
-        action={{ label: t('common:actions.retry'), onPress: retry }}
+        action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: retry }}
       />
     );
   }
+  if (query.error) return <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} />;
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
       {skeleton}

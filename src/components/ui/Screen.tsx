@@ -7,7 +7,7 @@ import { colors, spacing } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { ScrollBody } from './ScrollBody';
+import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 
 type ScreenProps = ScreenHeaderProps & {
   /** Replaces the standard header, and stays fixed. `null` removes it. */
@@ -19,6 +19,7 @@ type ScreenProps = ScreenHeaderProps & {
   /** `list` leaves scrolling and padding to the child, such as a `PagedList`. */
   body?: 'scroll' | 'list';
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: ScrollBodyProps['scrollRef'];
   children: ReactNode;
 };
 
@@ -28,6 +29,7 @@ export function Screen({
   footer,
   body = 'scroll',
   onRefresh,
+  scrollRef,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
@@ -42,7 +44,7 @@ export function Screen({
         </View>
       )}
       {body === 'scroll' ? (
-        <ScrollBody hero={hero} footer={footer} onRefresh={onRefresh}>
+        <ScrollBody scrollRef={scrollRef} hero={hero} footer={footer} onRefresh={onRefresh}>
           {children}
         </ScrollBody>
       ) : (

@@ -1,6 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
@@ -8,14 +12,15 @@ import { colors, spacing } from '@/theme';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './useRefreshControl';
 
-type ScrollBodyProps = {
+export type ScrollBodyProps = {
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   hero?: ReactNode;
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 };
 
-export function ScrollBody({ hero, footer, onRefresh, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ scrollRef, hero, footer, onRefresh, children }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -25,6 +30,7 @@ export function ScrollBody({ hero, footer, onRefresh, children }: ScrollBodyProp
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOffline } from '@/store/connectivity';
 import { colors } from '@/theme';
 
 /** A pull-to-refresh control that spins for a pull only, never for a background refetch. */
@@ -9,7 +8,6 @@ export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const isOffline = useIsOffline();
   if (!onRefresh) return undefined;
 
   const handleRefresh = (): void => {
@@ -17,10 +15,9 @@ export function useRefreshControl(
     void onRefresh().finally(() => setIsRefreshing(false));
   };
 
-  // An offline refetch stays paused until the connection returns.
   return (
     <RefreshControl
-      refreshing={isRefreshing && !isOffline}
+      refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
