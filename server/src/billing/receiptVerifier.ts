@@ -1,0 +1,10 @@
+export interface VerifiedPurchase {
+  transactionId: string;
+  productId: string;
+  expiresAt: Date;
+}
+
+export interface ReceiptVerifier {
+  /** Resolves to null when the store does not recognize `receipt`. */
+  verifyReceipt(receipt: string): Promise<VerifiedPurchase | null>;
+}

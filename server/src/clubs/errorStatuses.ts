@@ -1,0 +1,3 @@
+export const clubErrorStatuses = {
+  club_location_invalid: 400,
+} as const;

@@ -1,0 +1,17 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { find as findTimeZones } from 'geo-tz/all';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Returns the ISO 3166-1 alpha-2 code, or null on the open sea. */
+export function getCountryCode({ lat, lon }: Position): string | null {
+  return iso1A2Code([lon, lat]);
+}
+
+export function getTimeZone({ lat, lon }: Position): string {
+  // geo-tz returns at least one zone for every position, including those at sea.
+  return findTimeZones(lat, lon)[0] as string;
+}
