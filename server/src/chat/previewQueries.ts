@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Database } from '../db/pool.ts';
+
+export const chatPreviewSchema = z
+  .object({
+    chatId: z.uuid(),
+    lastMessage: z.object({ text: z.string(), isOwn: z.boolean() }).nullable(),
+    unreadCount: z.int(),
+  })
+  .meta({ id: 'ChatPreview' });
+
+export type ChatPreview = z.infer<typeof chatPreviewSchema>;
+
+const PREVIEW_LENGTH = 120;
+
+// The messages of `chats` that user $1 has not read. Those of a sender whom the user blocked never count.
+const UNREAD_COUNT_SQL = `(
+  SELECT count(*) FROM messages
+  WHERE chat_id = chats.id AND sender_id <> $1
+    AND sequence > coalesce((SELECT last_read_sequence FROM chat_reads WHERE user_id = $1 AND chat_id = chats.id), 0)
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = sender_id)
+)`;
+
+/** Creates the chat of an invite. Call it in the transaction that accepts the invite. */
+export async function insertChat(db: Database, inviteId: string): Promise<void> {
+  await db.query('INSERT INTO chats (invite_id) VALUES ($1)', [inviteId]);
+}
+
+/** Returns the previews by invite id. An invite that was never accepted has no entry. */
+export async function getChatPreviews(
+  db: Database,
+  userId: string,
+  inviteIds: string[],
+): Promise<Map<string, ChatPreview>> {
+  const { rows } = await db.query<ChatPreview & { inviteId: string }>(
+    `SELECT invite_id AS "inviteId", id AS "chatId", ${UNREAD_COUNT_SQL}::int AS "unreadCount",
+       (SELECT json_build_object('text', left(text, ${PREVIEW_LENGTH}), 'isOwn', sender_id = $1)
+        FROM messages WHERE chat_id = chats.id AND sequence = chats.last_sequence) AS "lastMessage"
+     FROM chats WHERE invite_id = ANY($2)`,
+    [userId, inviteIds],
+  );
+  return new Map(rows.map(({ inviteId, ...preview }) => [inviteId, preview]));
+}
+
+export async function getUnreadMessageCount(db: Database, userId: string): Promise<number> {
+  const { rows } = await db.query<{ unreadCount: number | null }>(
+    `SELECT sum(${UNREAD_COUNT_SQL})::int AS "unreadCount"
+     FROM chats JOIN invites ON invites.id = invite_id
+     WHERE (from_id = $1 OR to_id = $1) AND last_sequence > 0`,
+    [userId],
+  );
+  return rows[0]?.unreadCount ?? 0;
+}
