@@ -6,7 +6,7 @@ export interface Position {
   lon: number;
 }
 
-/** Returns the ISO 3166-1 alpha-2 code, or null on the open sea. */
+/** Returns the ISO 3166-1 alpha-2 code, or null outside every country. The borders extend far out to sea. */
 export function getCountryCode({ lat, lon }: Position): string | null {
   return iso1A2Code([lon, lat]);
 }
@@ -14,4 +14,9 @@ export function getCountryCode({ lat, lon }: Position): string | null {
 export function getTimeZone({ lat, lon }: Position): string {
   // geo-tz returns at least one zone for every position, including those at sea.
   return findTimeZones(lat, lon)[0] as string;
+}
+
+/** Only international waters have a nautical `Etc/` zone. */
+export function isNauticalTimeZone(timeZone: string): boolean {
+  return timeZone.startsWith('Etc/');
 }
