@@ -1,0 +1,60 @@
+import type { Database } from '../db/pool.ts';
+import type { BoundingBox } from './geography.ts';
+import { PLAYER_STATUS, PLAYER_TABLES, RELATIONS_COLUMN, type RelationRows } from './playerRows.ts';
+
+/** The side of a region. One region and its margin are in memory at a time. */
+const REGION_SIZE_DEGREES = 2;
+
+export interface RunScope {
+  now: Date;
+  /** The list date of each time zone that the run covers. */
+  datesByTimeZone: Record<string, string>;
+  /** Includes the users whose list is up to date. */
+  isForced: boolean;
+}
+
+export interface DueViewerRow {
+  id: string;
+  date: string;
+  maxDistanceKm: number;
+  relations: RelationRows;
+}
+
+const FROM_DUE_VIEWERS = `
+  FROM ${PLAYER_TABLES}
+  JOIN json_each_text($2) AS zone (time_zone, date) USING (time_zone)
+  LEFT JOIN suggestion_lists USING (user_id)
+  WHERE ${PLAYER_STATUS} IN ('active', 'inactive')
+    AND ($3 OR suggestion_lists.date IS NULL OR suggestion_lists.date < zone.date::date)`;
+
+export async function findTimeZones(db: Database): Promise<string[]> {
+  const { rows } = await db.query<{ timeZone: string }>('SELECT DISTINCT time_zone AS "timeZone" FROM users');
+  return rows.map(({ timeZone }) => timeZone);
+}
+
+/** Returns the bounding box of the due viewers in each grid cell that has any. */
+export async function findDueRegions(db: Database, scope: RunScope): Promise<BoundingBox[]> {
+  const { rows } = await db.query<BoundingBox>(
+    `SELECT min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east ${FROM_DUE_VIEWERS}
+     GROUP BY floor(lat / ${REGION_SIZE_DEGREES}), floor(lon / ${REGION_SIZE_DEGREES})`,
+    [scope.now, scope.datesByTimeZone, scope.isForced],
+  );
+  return rows;
+}
+
+export async function findDueViewers(db: Database, scope: RunScope, region: BoundingBox): Promise<DueViewerRow[]> {
+  const { rows } = await db.query<DueViewerRow>(
+    `SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm", ${RELATIONS_COLUMN} ${FROM_DUE_VIEWERS}
+       AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7`,
+    [scope.now, scope.datesByTimeZone, scope.isForced, region.south, region.north, region.west, region.east],
+  );
+  return rows;
+}
+
+export async function findPushRecipientIds(db: Database, userIds: readonly string[]): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>(
+    'SELECT id FROM users WHERE id = ANY ($1) AND push_token IS NOT NULL AND notifications_enabled',
+    [userIds],
+  );
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,100 @@
+import type { Database } from '../db/pool.ts';
+import { ApiError } from '../http/errors.ts';
+import type { Coordinates } from './geography.ts';
+import type { Player, Viewer } from './player.ts';
+import {
+  PLAYER_COLUMNS,
+  PLAYER_TABLES,
+  RELATIONS_COLUMN,
+  toPlayer,
+  toRelations,
+  type PlayerRow,
+  type RelationRows,
+} from './playerRows.ts';
+import type { SharedClub } from './suggestionSchemas.ts';
+
+/** A candidate with the columns that only a card needs. */
+export interface DetailedCandidate extends Player {
+  displayName: string;
+  clubIds: string[];
+  isPremium: boolean;
+}
+
+export interface DetailedViewer extends Viewer, Coordinates {
+  timeZone: string;
+  isPremium: boolean;
+  clubs: SharedClub[];
+  /** The date of the stored list, or null when there is none. */
+  listDate: string | null;
+}
+
+export interface Pairs {
+  viewer: DetailedViewer;
+  candidates: DetailedCandidate[];
+}
+
+type CandidateRow = PlayerRow & Omit<DetailedCandidate, keyof Player>;
+type PairsRow = PlayerRow &
+  Omit<DetailedViewer, keyof Player | 'relations'> & { relations: RelationRows; candidates: CandidateRow[] | null };
+
+const IS_PREMIUM_COLUMN = `
+  EXISTS (SELECT FROM premium_entitlements WHERE user_id = profiles.user_id AND expires_at > $1) AS "isPremium"`;
+
+const SELECT_PAIRS = `
+  SELECT ${PLAYER_COLUMNS}, ${RELATIONS_COLUMN}, ${IS_PREMIUM_COLUMN},
+    max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
+    (SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club) AS clubs,
+    (
+      SELECT json_agg(candidate) FROM (
+        SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN}, display_name AS "displayName", club_ids AS "clubIds"
+        FROM ${PLAYER_TABLES}
+        WHERE profiles.user_id = ANY (coalesce($3, partner_ids))
+      ) candidate
+    ) AS candidates
+  FROM ${PLAYER_TABLES} LEFT JOIN suggestion_lists USING (user_id)
+  WHERE profiles.user_id = $2`;
+
+function toDetailedCandidate(row: CandidateRow): DetailedCandidate {
+  return Object.assign(toPlayer(row), { displayName: row.displayName, clubIds: row.clubIds, isPremium: row.isPremium });
+}
+
+function toDetailedViewer(row: PairsRow): DetailedViewer {
+  const { lat, lon, maxDistanceKm, timeZone, isPremium, clubs, listDate } = row;
+  const relations = toRelations(row.relations);
+  return Object.assign(toPlayer(row), { maxDistanceKm, relations, lat, lon, timeZone, isPremium, clubs, listDate });
+}
+
+/**
+ * Loads the viewer and the candidates in one round trip. `'stored'` selects the candidates of the stored list.
+ * Returns null when the viewer has no profile, and omits a candidate who has none.
+ */
+export async function findPairs(
+  db: Database,
+  viewerId: string,
+  candidateIds: readonly string[] | 'stored',
+  now: Date,
+): Promise<Pairs | null> {
+  const values = [now, viewerId, candidateIds === 'stored' ? null : candidateIds];
+  const [row] = (await db.query<PairsRow>({ name: 'find_pairs', text: SELECT_PAIRS, values })).rows;
+  if (!row) return null;
+  return { viewer: toDetailedViewer(row), candidates: (row.candidates ?? []).map(toDetailedCandidate) };
+}
+
+export async function getPairs(
+  db: Database,
+  viewerId: string,
+  candidateIds: readonly string[] | 'stored',
+  now: Date,
+): Promise<Pairs> {
+  const pairs = await findPairs(db, viewerId, candidateIds, now);
+  if (!pairs) throw new ApiError('profile_required', `user ${viewerId} has no profile`);
+  return pairs;
+}
+
+export async function hasInviteBetween(db: Database, firstId: string, secondId: string): Promise<boolean> {
+  const { rowCount } = await db.query(
+    'SELECT FROM invites WHERE (from_id = $1 AND to_id = $2) OR (from_id = $2 AND to_id = $1) LIMIT 1',
+    [firstId, secondId],
+  );
+  return rowCount === 1;
+}

@@ -1,0 +1,10 @@
+import type { DetailedCandidate, DetailedViewer } from './pairQueries.ts';
+import { toPairView } from './pairs.ts';
+import type { PartnerCard } from './suggestionSchemas.ts';
+
+/** Builds what a suggestion and Partner detail have in common, so that the two never disagree. */
+export function toPartnerCard(viewer: DetailedViewer, candidate: DetailedCandidate): PartnerCard {
+  const { partner, compatibility, sharedSlots, sharedClubs, distanceKm } = toPairView(viewer, candidate);
+  const { score, factors, reasons } = compatibility;
+  return { partner, score, factors, reasons, sharedSlots, sharedClubs, distanceKm };
+}

@@ -1,0 +1,61 @@
+import { DECLINE_EXCLUSION_DAYS, INACTIVITY_DAYS } from './eligibility.ts';
+import { toPosition, type Coordinates, type Position } from './geography.ts';
+import type { Player, Relation } from './player.ts';
+
+// Every fragment in this file reads the current instant from $1. Intervals are in hours, because
+// an interval in days depends on the connection's time zone.
+
+export const PLAYER_TABLES = 'profiles JOIN users ON users.id = profiles.user_id';
+
+export const PLAYER_STATUS = `
+  CASE
+    WHEN suspended_at IS NOT NULL THEN 'suspended'
+    WHEN paused_until > $1 THEN 'paused'
+    WHEN last_active_at <= $1::timestamptz - interval '${INACTIVITY_DAYS * 24} hours' THEN 'inactive'
+    ELSE 'active'
+  END`;
+
+export const PLAYER_COLUMNS = `
+  profiles.user_id AS id, level_rating AS "levelRating", style, side, coaching, communication,
+  availability_mask AS "availabilityMask", profiles.lat, profiles.lon, ${PLAYER_STATUS} AS status,
+  gender IS NOT DISTINCT FROM 'woman' AS "isWoman", is_women_only AS "isWomenOnly"`;
+
+export type PlayerRow = Omit<Player, keyof Position> & Coordinates;
+
+export function toPlayer(row: PlayerRow): Player {
+  const { x, y, z } = toPosition(row);
+  return {
+    id: row.id,
+    levelRating: row.levelRating,
+    availabilityMask: row.availabilityMask,
+    x,
+    y,
+    z,
+    style: row.style,
+    side: row.side,
+    coaching: row.coaching,
+    communication: row.communication,
+    status: row.status,
+    isWoman: row.isWoman,
+    isWomenOnly: row.isWomenOnly,
+  };
+}
+
+const DECLINE_INTERVAL = `interval '${DECLINE_EXCLUSION_DAYS * 24} hours'`;
+
+/** The current relations of the `profiles` row, in ascending precedence. NULL when there is none. */
+export const RELATIONS_COLUMN = `(
+  SELECT json_agg(
+    json_build_object('candidateId', candidate_id, 'type', type, 'until', started_at + ${DECLINE_INTERVAL})
+    ORDER BY precedence, started_at
+  )
+  FROM relations
+  WHERE viewer_id = profiles.user_id AND (started_at IS NULL OR started_at > $1::timestamptz - ${DECLINE_INTERVAL})
+) AS relations`;
+
+export type RelationRows = (Relation & { candidateId: string })[] | null;
+
+/** A later row replaces an earlier one, which leaves each candidate's highest precedence. */
+export function toRelations(rows: RelationRows): ReadonlyMap<string, Relation> {
+  return new Map(rows?.map((row) => [row.candidateId, row]));
+}
