@@ -68,3 +68,5 @@ export type { SheetAction } from './ActionSheet';
 export type { ButtonAction } from './Button';
 export type { IconName } from './Icon';
 export { usePlayerLabels } from './usePlayerLabels';
+export { PageTitle } from './PageTitle';
+export { useDebouncedValue } from './useDebouncedValue';

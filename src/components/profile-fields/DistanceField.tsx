@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Row, Slider, Stack, Text } from '@/components/ui';
+import { DISTANCE_KM } from '@/lib/profileForm';
+
+import { FieldGroup, type FieldProps } from './FieldGroup';
+
+export function DistanceField({ value = DISTANCE_KM.default, onChange, label }: FieldProps<number>): ReactElement {
+  const { t } = useTranslation(['onboarding', 'player']);
+  const valueText = t('player:distanceKm', { distance: value });
+
+  return (
+    <FieldGroup label={label === undefined ? t('distance.label') : label}>
+      <Card gap="sm">
+        <Row>
+          <Stack flex>
+            <Text variant="bodyStrong">{t('distance.title')}</Text>
+          </Stack>
+          <Text variant="heading" color="primary">
+            {valueText}
+          </Text>
+        </Row>
+        <Slider
+          label={t('distance.label')}
+          value={value}
+          valueText={valueText}
+          min={DISTANCE_KM.min}
+          max={DISTANCE_KM.max}
+          onChange={onChange}
+        />
+      </Card>
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { FieldError, SectionLabel, Stack } from '@/components/ui';
+
+/** The props of a controlled field. `value` is `undefined` until the user has chosen. */
+export type FieldProps<Value> = {
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  error?: string;
+  /** Replaces the default label. `null` hides it, for a field that the screen's title already names. */
+  label?: string | null;
+};
+
+type FieldGroupProps = { label: string | null; error?: string; children: ReactNode };
+
+export function FieldGroup({ label, error, children }: FieldGroupProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      {label !== null && <SectionLabel label={label} />}
+      <FieldError message={error} />
+      {children}
+    </Stack>
+  );
+}

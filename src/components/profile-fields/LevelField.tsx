@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, OptionCard, Stack, usePlayerLabels } from '@/components/ui';
+import { LEVELS, type Level } from '@/lib/playerAttributes';
+
+import { FieldGroup, type FieldProps } from './FieldGroup';
+
+export function LevelField({ value, onChange, error, label }: FieldProps<Level>): ReactElement {
+  const { t } = useTranslation(['onboarding', 'player']);
+  const { getLevelLabel } = usePlayerLabels();
+
+  return (
+    <FieldGroup label={label === undefined ? t('level.label') : label} error={error}>
+      <Stack role="radiogroup" aria-label={t('level.label')} gap="sm">
+        {LEVELS.map((level) => (
+          <OptionCard
+            key={level}
+            title={`${getLevelLabel(level)} · ${t(`player:levelTitles.${level}`)}`}
+            subtitle={t(`player:levelHints.${level}`)}
+            leading={
+              <IconTile
+                icon={level === 'AElite' ? 'trophy' : undefined}
+                text={level}
+                tone={level === value ? 'solid' : 'primary'}
+              />
+            }
+            isSelected={level === value}
+            onPress={() => onChange(level)}
+          />
+        ))}
+      </Stack>
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,10 @@
+export { AvailabilityField } from './AvailabilityField';
+export { ClubsField } from './ClubsField';
+export { CoachingField } from './CoachingField';
+export { CommunicationField } from './CommunicationField';
+export { DistanceField } from './DistanceField';
+export { GenderField } from './GenderField';
+export { LevelField } from './LevelField';
+export { NameField } from './NameField';
+export { SideField } from './SideField';
+export { StyleField } from './StyleField';
