@@ -10,10 +10,9 @@ import { useIsSignedIn } from '@/store/session';
 
 import { apiClient } from './client';
 import { invalidateResources, queryClient } from './queryClient';
-import type { paths } from './schema';
+import type { Schemas } from './types';
 
-export type Me = paths['/me']['get']['responses'][200]['content']['application/json'];
-export type SettingsUpdate = NonNullable<paths['/me/settings']['patch']['requestBody']>['content']['application/json'];
+export type Me = Schemas['Me'];
 
 // Many components read the account, and each one that mounts would otherwise fetch it again.
 const ME_STALE_TIME_MS = 10_000;
@@ -37,9 +36,9 @@ export function setCachedMe(me: Me): void {
   queryClient.setQueryData(meQuery.queryKey, me);
 }
 
-export function useUpdateSettings(): UseMutationResult<void, Error, SettingsUpdate> {
+export function useUpdateSettings(): UseMutationResult<void, Error, Schemas['Settings']> {
   return useMutation({
-    mutationFn: async (settings: SettingsUpdate) => {
+    mutationFn: async (settings: Schemas['Settings']) => {
       await apiClient.patch('/me/settings', settings);
     },
     onSuccess: () => invalidateResources('me'),

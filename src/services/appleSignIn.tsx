@@ -1,19 +1,19 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 
 import { getErrorCode } from '@/api/errors';
+import { sizes } from '@/theme';
 
 import type { AppleButtonProps, AppleCredential, AppleSignIn } from './types';
-
-const BUTTON_HEIGHT = 52;
 
 async function signIn(): Promise<AppleCredential | null> {
   const nonce = randomUUID();
   const { FULL_NAME, EMAIL } = AppleAuthentication.AppleAuthenticationScope;
   try {
     const { identityToken, fullName } = await AppleAuthentication.signInAsync({
-      nonce,
+      // The token carries the digest, and the server compares it with the digest of the raw nonce.
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
       requestedScopes: [FULL_NAME, EMAIL],
     });
     if (!identityToken) throw new Error('The Apple credential has no identityToken');
@@ -29,9 +29,9 @@ function AppleButton({ onPress, style }: AppleButtonProps): ReactElement {
     <AppleAuthentication.AppleAuthenticationButton
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE}
-      cornerRadius={BUTTON_HEIGHT / 2}
+      cornerRadius={sizes.button / 2}
       onPress={onPress}
-      style={[{ height: BUTTON_HEIGHT }, style]}
+      style={[{ height: sizes.button }, style]}
     />
   );
 }

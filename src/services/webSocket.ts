@@ -3,7 +3,7 @@ import type { Socket, SocketOptions } from './types';
 /** React Native's constructor takes handshake headers, which the standard type lacks. */
 type NativeWebSocketConstructor = new (
   url: string,
-  protocols: null,
+  protocols: undefined,
   options: { headers: Record<string, string> },
 ) => WebSocket;
 
@@ -21,5 +21,5 @@ export function attachSocketListeners(webSocket: WebSocket, { onOpen, onMessage,
 export function openWebSocket(apiUrl: string, options: SocketOptions): Socket {
   const NativeWebSocket = WebSocket as NativeWebSocketConstructor;
   const headers = { Authorization: `Bearer ${options.token}` };
-  return attachSocketListeners(new NativeWebSocket(getSocketUrl(apiUrl), null, { headers }), options);
+  return attachSocketListeners(new NativeWebSocket(getSocketUrl(apiUrl), undefined, { headers }), options);
 }

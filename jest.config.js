@@ -1,0 +1,17 @@
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/tests', '<rootDir>/src'],
+    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts', '<rootDir>/tests/support/resetState.ts'],
+    // The browser build of axios probes stream APIs that the preset only partly implements.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also transforms the modules that React Native loads lazily.
+  testTimeout: 120_000,
+};

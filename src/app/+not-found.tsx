@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CenteredScreen } from '@/components/app/CenteredScreen';
+import { EmptyState } from '@/components/ui';
+
+export default function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <CenteredScreen>
+      <EmptyState
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: () => router.replace('/') }}
+      />
+    </CenteredScreen>
+  );
+}

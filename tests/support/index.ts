@@ -1,0 +1,4 @@
+export { buildMe, TEST_CLUB } from './buildMe';
+export { device } from './device';
+export { apiError, getRequests, mockApi, networkError, pendingResponse, timeoutError } from './mockApi';
+export { getCurrentUrl, renderScreen, setOffline, signIn } from './renderScreen';

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/api/queryClient';
+import { i18n } from '@/i18n';
+import { useConnectivityStore } from '@/store/connectivity';
+import { useOfflineQueueStore } from '@/store/offlineQueue';
+import { usePreferencesStore } from '@/store/preferences';
+import { useSessionStore } from '@/store/session';
+import { hideToast } from '@/store/toast';
+
+import { useFakeSettings } from '../../dev/fakes/settings';
+import { DEFAULT_DEVICE, device } from './device';
+import { resetMockApi } from './mockApi';
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// A garbage collection timer would keep the Jest process alive.
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, gcTime: Infinity } });
+
+beforeEach(async () => {
+  resetMockApi();
+  Object.assign(device, DEFAULT_DEVICE);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useOfflineQueueStore.setState(useOfflineQueueStore.getInitialState());
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  useFakeSettings.setState(useFakeSettings.getInitialState());
+  hideToast();
+  await i18n.changeLanguage('en');
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});
