@@ -1,0 +1,55 @@
+import type { Database } from '../db/pool.ts';
+import { enqueueNotifications } from '../notifications/queue.ts';
+import { publishEvent } from '../realtime/events.ts';
+import { type LockedInvite, lockUsers } from './locks.ts';
+import { getOpenInviteCondition } from './openInvites.ts';
+import { updateInviteStatus } from './queries.ts';
+import { getParticipantCondition, getPartnerIdExpression } from './status.ts';
+
+type CancellableInvite = Pick<LockedInvite, 'id' | 'fromId' | 'toId' | 'partnerId' | 'slotStart'>;
+
+/** The invites of `userId`: those with `partnerId`, or all of them when it is omitted. */
+interface InviteScope {
+  userId: string;
+  partnerId?: string;
+}
+
+const SCOPE_CONDITION = `${getParticipantCondition('$1')} AND ($2::uuid IS NULL OR ${getParticipantCondition('$2')})`;
+
+/** Cancels a locked invite, and notifies `invite.partnerId` unless the match has already started. */
+export async function applyCancellation(db: Database, invite: CancellableInvite, now: Date): Promise<void> {
+  await updateInviteStatus(db, invite.id, 'cancelled', now);
+  await publishEvent(db, [invite.fromId, invite.toId], { type: 'invite.updated', inviteId: invite.id });
+  if (invite.slotStart <= now) return;
+  await enqueueNotifications(db, [{ userId: invite.partnerId, type: 'invite_cancelled', inviteId: invite.id }]);
+}
+
+async function lockOpenInvites(db: Database, scope: InviteScope, now: Date): Promise<CancellableInvite[]> {
+  const { rows } = await db.query<CancellableInvite>(
+    `SELECT id, from_id AS "fromId", to_id AS "toId", ${getPartnerIdExpression('$1')} AS "partnerId",
+       slot_start AS "slotStart"
+     FROM invites WHERE ${SCOPE_CONDITION} AND ${getOpenInviteCondition('$3')}
+     ORDER BY id FOR NO KEY UPDATE`,
+    [scope.userId, scope.partnerId, now],
+  );
+  return rows;
+}
+
+async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<void> {
+  const { rows } = await db.query<{ chatId: string; userIds: string[] }>(
+    `SELECT chats.id AS "chatId", ARRAY[from_id, to_id] AS "userIds"
+     FROM invites JOIN chats ON chats.invite_id = invites.id WHERE ${SCOPE_CONDITION}`,
+    [scope.userId, scope.partnerId],
+  );
+  for (const { chatId, userIds } of rows) await publishEvent(db, userIds, { type: 'chat.readonly', chatId });
+}
+
+/**
+ * Cancels the open invites in `scope` and announces that its chats are read-only, for a block, a suspension or an
+ * account deletion. It takes the first locks of the lock order, so it precedes the transaction's other writes.
+ */
+export async function cancelOpenInvites(db: Database, scope: InviteScope, now: Date): Promise<void> {
+  await lockUsers(db, scope.partnerId ? [scope.userId, scope.partnerId] : [scope.userId]);
+  for (const invite of await lockOpenInvites(db, scope, now)) await applyCancellation(db, invite, now);
+  await publishReadOnlyChats(db, scope);
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { type Database, getOnlyRow } from '../db/pool.ts';
+import {
+  getDirectionExpression,
+  getParticipantCondition,
+  getPartnerIdExpression,
+  INVITE_DIRECTIONS,
+  MATCH_INTERVAL,
+} from './status.ts';
+
+export const openInviteSchema = z
+  .object({
+    id: z.string(),
+    partnerId: z.string(),
+    direction: z.enum(INVITE_DIRECTIONS),
+    status: z.enum(['pending', 'accepted']),
+  })
+  .meta({ id: 'OpenInvite', description: 'An invite that is pending, or accepted for a match that is not over.' });
+
+export type OpenInvite = z.infer<typeof openInviteSchema>;
+
+/** Selects the invites that are pending, or accepted for a match that is not over. */
+export function getOpenInviteCondition(nowSql: string): string {
+  return `(
+    invites.slot_start > ${nowSql}::timestamptz - ${MATCH_INTERVAL}
+    AND (invites.status = 'accepted' OR (invites.status = 'pending' AND invites.expires_at > ${nowSql}))
+  )`;
+}
+
+/** A subquery that yields the user's `OpenInvite[]` as JSON. A partner's pending invite follows their matches. */
+export function getOpenInvitesColumn(userIdSql: string, nowSql: string): string {
+  return `(
+    SELECT coalesce(json_agg(
+      json_build_object('id', invites.id, 'partnerId', ${getPartnerIdExpression(userIdSql)},
+        'direction', ${getDirectionExpression(userIdSql)}, 'status', invites.status)
+      ORDER BY invites.status = 'pending', invites.slot_start DESC
+    ), '[]')
+    FROM invites WHERE ${getParticipantCondition(userIdSql)} AND ${getOpenInviteCondition(nowSql)}
+  )`;
+}
+
+/** Returns one open invite per partner id: the pending one, otherwise the earliest match. */
+export async function getOpenInvites(db: Database, userId: string, now: Date): Promise<Map<string, OpenInvite>> {
+  const result = await db.query<{ invites: OpenInvite[] }>(`SELECT ${getOpenInvitesColumn('$1', '$2')} AS invites`, [
+    userId,
+    now,
+  ]);
+  return new Map(getOnlyRow(result).invites.map((invite) => [invite.partnerId, invite]));
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantInputSchema, instantSchema } from '../http/schemas.ts';
+
+const REPORT_REASONS = ['harassment', 'no_show', 'fake_profile', 'spam', 'other'] as const;
+const MAX_NOTE_LENGTH = 1000;
+
+export const newReportSchema = z
+  .object({
+    reportedId: idSchema,
+    reason: z.enum(REPORT_REASONS),
+    note: createTextSchema(0, MAX_NOTE_LENGTH).optional(),
+  })
+  .meta({ id: 'NewReport' });
+
+const cursorSchema = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([instantInputSchema, idSchema]));
+
+export const blockListQuerySchema = z.object({
+  cursor: cursorSchema.optional().describe('The `nextCursor` of the previous page'),
+});
+
+const blockedPlayerSchema = z
+  .object({
+    id: idSchema,
+    firstName: z.string().nullable().describe('Null when the user has deleted their account'),
+    blockedAt: instantSchema,
+  })
+  .meta({ id: 'BlockedPlayer' });
+
+export const blockedPlayerPageSchema = z
+  .object({ players: z.array(blockedPlayerSchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'BlockedPlayerPage' });
+
+export type NewReport = z.infer<typeof newReportSchema>;
+export type BlockListQuery = z.infer<typeof blockListQuerySchema>;
+export type BlockedPlayerPage = z.infer<typeof blockedPlayerPageSchema>;
