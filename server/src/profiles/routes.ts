@@ -1,8 +1,8 @@
 import { defineRoute, type Route } from '../http/route.ts';
 import { getMe } from './me.ts';
-import { updatePausedUntil, updateSettings } from './queries.ts';
+import { updateSettings } from './queries.ts';
 import { homePositionSchema, meSchema, pauseSchema, profileInputSchema, settingsSchema } from './schemas.ts';
-import { pauseMatching, saveProfile, setHomePosition } from './service.ts';
+import { pauseMatching, resumeMatching, saveProfile, setHomePosition } from './service.ts';
 
 export const profileRoutes: Route[] = [
   defineRoute({
@@ -41,7 +41,7 @@ export const profileRoutes: Route[] = [
     body: homePositionSchema,
     response: meSchema,
     async handle({ pool, userId, body, now }) {
-      await setHomePosition(pool, userId, body);
+      await setHomePosition(pool, userId, body, now);
       return getMe(pool, userId, now);
     },
   }),
@@ -51,7 +51,7 @@ export const profileRoutes: Route[] = [
     summary: 'Erase the home position',
     response: meSchema,
     async handle({ pool, userId, now }) {
-      await setHomePosition(pool, userId, null);
+      await setHomePosition(pool, userId, null, now);
       return getMe(pool, userId, now);
     },
   }),
@@ -72,7 +72,7 @@ export const profileRoutes: Route[] = [
     summary: 'Resume matching',
     response: meSchema,
     async handle({ pool, userId, now }) {
-      await updatePausedUntil(pool, userId, null);
+      await resumeMatching(pool, userId, now);
       return getMe(pool, userId, now);
     },
   }),

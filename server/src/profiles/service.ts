@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import { getClubs } from '../clubs/queries.ts';
 import { type Database, runTransaction } from '../db/pool.ts';
 import { createInvalidFieldError } from '../http/errors.ts';
+import { regenerateSuggestions } from '../matching/suggestionLists.ts';
 import {
   findProfile,
   getUser,
@@ -44,12 +45,14 @@ export async function saveProfile(pool: Pool, userId: string, input: ProfileInpu
     await upsertProfile(client, userId, { ...input, clubIds, ...mergeGenderFields(input, stored) }, now);
     await updatePosition(client, userId, mergeHomePosition(input, stored));
   });
+  await regenerateSuggestions(pool, userId, now);
 }
 
 /** A null `home` erases the coordinates, and distances are then measured from the first club. */
-export async function setHomePosition(pool: Pool, userId: string, home: HomePosition | null): Promise<void> {
+export async function setHomePosition(pool: Pool, userId: string, home: HomePosition | null, now: Date): Promise<void> {
   await requireProfile(pool, userId);
   await updatePosition(pool, userId, home);
+  await regenerateSuggestions(pool, userId, now);
 }
 
 export async function pauseMatching(pool: Pool, userId: string, { until }: Pause, now: Date): Promise<void> {
@@ -62,4 +65,9 @@ export async function pauseMatching(pool: Pool, userId: string, { until }: Pause
     throw createInvalidFieldError('until', `${until} is not in the next ${MAX_PAUSE_DAY_COUNT} days`);
   }
   await updatePausedUntil(pool, userId, resumeTime.toDate());
+}
+
+export async function resumeMatching(pool: Pool, userId: string, now: Date): Promise<void> {
+  await updatePausedUntil(pool, userId, null);
+  await regenerateSuggestions(pool, userId, now);
 }
