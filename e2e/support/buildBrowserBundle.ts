@@ -25,7 +25,7 @@ function isBundleCurrent() {
 /** Exports dev/browser, unless no source file has changed since the last export. */
 export default function buildBrowserBundle() {
   if (isBundleCurrent()) return;
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--max-workers', '2', 'dev/browser'], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2', 'dev/browser'], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],

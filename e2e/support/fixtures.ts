@@ -58,7 +58,7 @@ export const test = baseTest.extend<Fixtures, WorkerOptions & { backend: Backend
   signIn: ({ backend }, provide) => provide((email) => signIn(backend.apiUrl, email)),
   sql: ({ backend }, provide) => provide((text, values) => runSql(backend.databaseUrl, text, values)),
   runOperator: ({ backend }, provide) => provide(backend.runOperator),
-  t: ({ locale = 'en' }, provide) => provide(i18n.getFixedT(locale.slice(0, 2)) as Fixtures['t']),
+  t: ({ locale }, provide) => provide(i18n.getFixedT(locale!.slice(0, 2)) as Fixtures['t']),
   capture: ({ textScale }, provide, testInfo) =>
     provide((page, name, options) =>
       captureScreenshot(page, name, { ...options, textScale, projectName: testInfo.project.name }),
