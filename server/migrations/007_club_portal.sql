@@ -1,3 +1,5 @@
+CREATE INDEX ON users (admin_club_id) WHERE admin_club_id IS NOT NULL;
+
 CREATE TABLE club_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
@@ -8,6 +10,7 @@ CREATE TABLE club_requests (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON club_requests (user_id);
+CREATE UNIQUE INDEX ON club_requests (user_id) WHERE status = 'new';
 
 CREATE TABLE club_memberships (
   club_id uuid NOT NULL REFERENCES clubs,
@@ -27,13 +30,15 @@ CREATE TABLE membership_codes (
 CREATE TABLE club_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   club_id uuid NOT NULL REFERENCES clubs,
+  request_id uuid NOT NULL DEFAULT gen_random_uuid(),
   title text NOT NULL,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
   min_level text NOT NULL,
   max_level text NOT NULL,
   capacity int NOT NULL CHECK (capacity > 0),
-  cancelled_at timestamptz
+  cancelled_at timestamptz,
+  UNIQUE (club_id, request_id)
 );
 CREATE INDEX ON club_events (club_id, starts_at);
 

@@ -1,0 +1,85 @@
+import { CLUB_COLUMNS } from '../clubs/queries.ts';
+import type { Club } from '../clubs/schemas.ts';
+import { type Database, getOnlyRow } from '../db/pool.ts';
+import { CLUB_PLAYER_COLUMNS, type ClubPlayerRow, convertToClubPlayer } from './clubPlayer.ts';
+import type { Member, MemberPage, MemberQuery, Membership, PortalOverview } from './schemas.ts';
+
+const PAGE_SIZE = 50;
+
+type MembershipTerms = Pick<Member, 'premiumGranted' | 'joinedAt'>;
+type MemberRow = ClubPlayerRow & MembershipTerms;
+type MemberCounts = Pick<PortalOverview, 'memberCount' | 'premiumMemberCount'>;
+
+const TERM_COLUMNS = 'premium_granted AS "premiumGranted", joined_at AS "joinedAt"';
+const SELECT_MEMBERS = `
+  SELECT ${CLUB_PLAYER_COLUMNS}, ${TERM_COLUMNS}
+  FROM club_memberships JOIN users ON users.id = user_id JOIN profiles USING (user_id)`;
+// Only the first name is searched and sorted, since the admin must not learn the rest of a name.
+const SEARCH_NAME = `normalize_search_text(split_part(display_name, ' ', 1))`;
+
+function convertToMember(row: MemberRow): Member {
+  return { ...convertToClubPlayer(row), premiumGranted: row.premiumGranted, joinedAt: row.joinedAt };
+}
+
+export async function getMemberPage(db: Database, clubId: string, { q, cursor }: MemberQuery): Promise<MemberPage> {
+  const { rows } = await db.query<MemberRow>(
+    `${SELECT_MEMBERS}
+     WHERE club_id = $1 AND suspended_at IS NULL
+       AND ($2 = '' OR strpos(${SEARCH_NAME}, normalize_search_text($2)) > 0)
+       AND ($3::uuid IS NULL OR (${SEARCH_NAME}, users.id) > (SELECT ${SEARCH_NAME}, id FROM users WHERE id = $3))
+     ORDER BY ${SEARCH_NAME}, users.id LIMIT ${PAGE_SIZE + 1}`,
+    [clubId, q, cursor],
+  );
+  const members = rows.slice(0, PAGE_SIZE).map(convertToMember);
+  return { members, nextCursor: rows.length > PAGE_SIZE ? (members.at(-1)?.id ?? null) : null };
+}
+
+export async function getMember(db: Database, clubId: string, userId: string): Promise<Member> {
+  const result = await db.query<MemberRow>(`${SELECT_MEMBERS} WHERE club_id = $1 AND users.id = $2`, [clubId, userId]);
+  return convertToMember(getOnlyRow(result));
+}
+
+export async function countMembers(db: Database, clubId: string): Promise<MemberCounts> {
+  const result = await db.query<MemberCounts>(
+    `SELECT count(*)::int AS "memberCount", count(*) FILTER (WHERE premium_granted)::int AS "premiumMemberCount"
+     FROM club_memberships JOIN users ON users.id = user_id WHERE club_id = $1 AND suspended_at IS NULL`,
+    [clubId],
+  );
+  return getOnlyRow(result);
+}
+
+export async function getMemberships(db: Database, userId: string): Promise<Membership[]> {
+  const { rows } = await db.query<Club & MembershipTerms>(
+    `SELECT ${CLUB_COLUMNS}, ${TERM_COLUMNS} FROM club_memberships JOIN clubs ON clubs.id = club_id
+     WHERE user_id = $1 ORDER BY joined_at, clubs.id`,
+    [userId],
+  );
+  return rows.map(({ premiumGranted, joinedAt, ...club }) => ({ club, premiumGranted, joinedAt }));
+}
+
+/** Returns false when the user is already a member. */
+export async function insertMembership(db: Database, clubId: string, userId: string, now: Date): Promise<boolean> {
+  const { rowCount } = await db.query(
+    'INSERT INTO club_memberships (club_id, user_id, joined_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+    [clubId, userId, now],
+  );
+  return rowCount === 1;
+}
+
+/** Returns false when the user is not a member. */
+export async function updateGrant(db: Database, clubId: string, userId: string, isGranted: boolean): Promise<boolean> {
+  const { rowCount } = await db.query(
+    'UPDATE club_memberships SET premium_granted = $3 WHERE club_id = $1 AND user_id = $2',
+    [clubId, userId, isGranted],
+  );
+  return rowCount === 1;
+}
+
+/** Returns false when the user is not a member. */
+export async function deleteMembership(db: Database, clubId: string, userId: string): Promise<boolean> {
+  const { rowCount } = await db.query('DELETE FROM club_memberships WHERE club_id = $1 AND user_id = $2', [
+    clubId,
+    userId,
+  ]);
+  return rowCount === 1;
+}
