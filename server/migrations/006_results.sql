@@ -35,3 +35,5 @@ CREATE TABLE level_adjustments (
   created_at timestamptz NOT NULL,
   UNIQUE (user_id, invite_id)
 );
+-- A user's adjustments are replayed and paged in id order.
+CREATE INDEX ON level_adjustments (user_id, id);

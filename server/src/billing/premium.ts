@@ -1,4 +1,5 @@
 import type { Database } from '../db/pool.ts';
+import { ApiError } from '../http/errors.ts';
 
 export type PremiumSource = 'none' | 'store' | 'club';
 
@@ -15,4 +16,8 @@ export async function getPremiumSource(db: Database, userId: string, now: Date):
 
 export async function isPremiumUser(db: Database, userId: string, now: Date): Promise<boolean> {
   return (await getPremiumSource(db, userId, now)) !== 'none';
+}
+
+export async function requirePremium(db: Database, userId: string, now: Date): Promise<void> {
+  if (!(await isPremiumUser(db, userId, now))) throw new ApiError('premium_required', 'the plan must be premium');
 }

@@ -1,4 +1,5 @@
 export interface VerifiedPurchase {
+  /** Identifies one paid period: a renewal has a new id. */
   transactionId: string;
   productId: string;
   expiresAt: Date;

@@ -1,14 +1,16 @@
+import { RESULT_WINDOW_DAYS } from '../invites/timing.ts';
+
 export const RATING_TAGS = ['punctual', 'good_communication', 'fair_level'] as const;
 export type RatingTag = (typeof RATING_TAGS)[number];
 
-const RATING_WINDOW_MS = 7 * 24 * 60 * 60 * 1000;
+const RATING_WINDOW_MS = RESULT_WINDOW_DAYS * 24 * 60 * 60 * 1000;
 
-/** Returns the instant from which the match at `slotStart` takes no more results or ratings. */
+/** Returns the last instant at which the match at `slotStart` takes a result or a rating. */
 export function getRatingDeadline(slotStart: Date): Date {
   return new Date(slotStart.getTime() + RATING_WINDOW_MS);
 }
 
-/** Returns the latest `slotStart` whose rating deadline has passed at `now`. */
+/** Returns the `slotStart` before which every rating deadline has passed at `now`. */
 export function getClosedSlotCutoff(now: Date): Date {
   return new Date(now.getTime() - RATING_WINDOW_MS);
 }
@@ -20,6 +22,6 @@ export function getClosedSlotCutoff(now: Date): Date {
 export function buildRatingVisibleSql(alias: string, cutoffParameter: string): string {
   return `(
     EXISTS (SELECT FROM ratings given WHERE given.invite_id = ${alias}.invite_id AND given.ratee_id <> ${alias}.ratee_id)
-    OR (SELECT slot_start <= ${cutoffParameter} FROM invites WHERE invites.id = ${alias}.invite_id)
+    OR (SELECT slot_start < ${cutoffParameter} FROM invites WHERE invites.id = ${alias}.invite_id)
   )`;
 }
