@@ -1,4 +1,6 @@
 import { createOpenApiDocument } from '../src/http/openapi.ts';
+import { clientFrameSchema, serverFrameSchema } from '../src/realtime/frames.ts';
 import { routes } from '../src/routes.ts';
 
-console.log(JSON.stringify(createOpenApiDocument(routes), null, 2));
+const document = createOpenApiDocument(routes, { ClientFrame: clientFrameSchema, ServerFrame: serverFrameSchema });
+console.log(JSON.stringify(document, null, 2));

@@ -1,1 +1,3 @@
-export const chatErrorStatuses = {} as const;
+export const chatErrorStatuses = {
+  chat_readonly: 409,
+} as const;

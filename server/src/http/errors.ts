@@ -5,6 +5,7 @@ import { clubErrorStatuses } from '../clubs/errorStatuses.ts';
 import { eventErrorStatuses } from '../events/errorStatuses.ts';
 import { inviteErrorStatuses } from '../invites/errorStatuses.ts';
 import { matchingErrorStatuses } from '../matching/errorStatuses.ts';
+import { notificationErrorStatuses } from '../notifications/errorStatuses.ts';
 import { portalErrorStatuses } from '../portal/errorStatuses.ts';
 import { resultErrorStatuses } from '../results/errorStatuses.ts';
 
@@ -25,6 +26,7 @@ export const ERROR_STATUSES = {
   ...matchingErrorStatuses,
   ...inviteErrorStatuses,
   ...chatErrorStatuses,
+  ...notificationErrorStatuses,
   ...resultErrorStatuses,
   ...billingErrorStatuses,
   ...portalErrorStatuses,

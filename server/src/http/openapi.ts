@@ -1,15 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
-import { ERROR_STATUSES } from './errors.ts';
+import { errorSchema } from './errorSchema.ts';
 import type { Route } from './route.ts';
-
-const errorSchema = z
-  .object({
-    code: z.enum(Object.keys(ERROR_STATUSES)).meta({ id: 'ErrorCode' }),
-    message: z.string(),
-    fields: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
-  })
-  .meta({ id: 'Error' });
 
 function describeJson(schema: z.ZodType): { content: Record<string, { schema: z.ZodType }> } {
   return { content: { 'application/json': { schema } } };
@@ -28,7 +20,11 @@ function describeOperation({ summary, isPublic, params, query, body, response }:
   } as ZodOpenApiOperationObject;
 }
 
-export function createOpenApiDocument(routes: Route[]): ReturnType<typeof createDocument> {
+/** `schemas` adds components that no route refers to. */
+export function createOpenApiDocument(
+  routes: Route[],
+  schemas: Record<string, z.ZodType>,
+): ReturnType<typeof createDocument> {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of routes) {
     const pathTemplate = route.path.replace(/:(\w+)/g, '{$1}');
@@ -38,7 +34,7 @@ export function createOpenApiDocument(routes: Route[]): ReturnType<typeof create
     {
       openapi: '3.1.0',
       info: { title: 'Dupla API', version: '1.0.0' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: { schemas, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       paths,
     },
     {

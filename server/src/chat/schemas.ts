@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantSchema } from '../http/schemas.ts';
+
+const MAX_MESSAGE_LENGTH = 2_000;
+const MAX_SEQUENCE = 2 ** 31 - 1;
+
+export const chatSchema = z
+  .object({
+    id: z.uuid().nullable().describe('Null while the chat is locked'),
+    state: z.enum(['open', 'locked', 'readonly']),
+    reason: z
+      .enum(['not_accepted', 'closed', 'blocked', 'partner_deleted'])
+      .nullable()
+      .describe('Only the blocker gets `blocked`. The blocked user gets `closed`, as after a cancellation'),
+  })
+  .meta({ id: 'Chat' });
+
+export const messageSchema = z
+  .object({
+    chatId: z.uuid(),
+    sequence: z.int(),
+    senderId: z.uuid(),
+    requestId: z.uuid(),
+    text: z.string(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Message' });
+
+export const messageInputSchema = z.object({
+  requestId: idSchema,
+  chatId: idSchema,
+  text: createTextSchema(1, MAX_MESSAGE_LENGTH),
+});
+
+const sequenceParameterSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);
+
+export const messageRangeSchema = z
+  .object({ after: sequenceParameterSchema.optional(), before: sequenceParameterSchema.optional() })
+  .refine(({ after, before }) => after === undefined || before === undefined, {
+    path: ['before'],
+    error: 'expected either after or before, not both',
+  });
+
+export const messagePageSchema = z
+  .object({
+    messages: z.array(messageSchema).describe('Oldest first'),
+    hasMore: z.boolean().describe('With `after`, whether later messages exist. Otherwise, whether earlier ones do'),
+  })
+  .meta({ id: 'MessagePage' });
+
+export const readMarkSchema = z.object({ sequence: z.int().min(0).max(MAX_SEQUENCE) });
+
+export type Chat = z.infer<typeof chatSchema>;
+export type Message = z.infer<typeof messageSchema>;
+export type MessageInput = z.infer<typeof messageInputSchema>;
+export type MessageRange = z.infer<typeof messageRangeSchema>;
+export type MessagePage = z.infer<typeof messagePageSchema>;

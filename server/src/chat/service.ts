@@ -1,0 +1,79 @@
+import type { Pool } from 'pg';
+import { type Database, runTransaction } from '../db/pool.ts';
+import { ApiError } from '../http/errors.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
+import { enqueueNotifications } from '../notifications/queue.ts';
+import { publishEvent } from '../realtime/events.ts';
+import { type ChatRow, findChat, findChatByInvite, upsertReadMark } from './chatQueries.ts';
+import { findMessageByRequest, getMessagePage, insertMessage } from './messageQueries.ts';
+import type { Chat, Message, MessageInput, MessagePage, MessageRange } from './schemas.ts';
+
+const MESSAGE_RATE_LIMIT: RateLimit = { name: 'chat_message', maxCount: 60, windowSeconds: 60 };
+
+function getReadonlyReason(chat: ChatRow): Chat['reason'] {
+  if (chat.isPartnerDeleted) return 'partner_deleted';
+  if (chat.hasBlockedPartner) return 'blocked';
+  if (!chat.isInviteActive || chat.isBlockedByPartner || chat.isPartnerSuspended) return 'closed';
+  return null;
+}
+
+async function requireChat(db: Database, userId: string, chatId: string): Promise<ChatRow> {
+  const chat = await findChat(db, userId, chatId);
+  if (!chat) throw new ApiError('not_found', `the user has no chat with id ${chatId}`);
+  return chat;
+}
+
+export async function getInviteChat(db: Database, userId: string, inviteId: string): Promise<Chat> {
+  const chat = await findChatByInvite(db, userId, inviteId);
+  if (!chat) throw new ApiError('not_found', `the user has no invite with id ${inviteId}`);
+  if (!chat.id) return { id: null, state: 'locked', reason: 'not_accepted' };
+  const reason = getReadonlyReason(chat);
+  return { id: chat.id, state: reason ? 'readonly' : 'open', reason };
+}
+
+export async function listMessages(
+  db: Database,
+  userId: string,
+  chatId: string,
+  range: MessageRange,
+): Promise<MessagePage> {
+  await requireChat(db, userId, chatId);
+  return getMessagePage(db, chatId, range);
+}
+
+export async function markChatRead(db: Database, userId: string, chatId: string, sequence: number): Promise<void> {
+  await requireChat(db, userId, chatId);
+  await upsertReadMark(db, userId, chatId, sequence);
+}
+
+async function announceMessage(
+  db: Database,
+  { chatId, sequence, senderId }: Message,
+  partnerId: string,
+): Promise<void> {
+  await publishEvent(db, [partnerId, senderId], { type: 'chat.message', chatId, sequence });
+  await enqueueNotifications(db, [{ type: 'chat_message', userId: partnerId, chatId, sequence }]);
+}
+
+/** Stores and publishes a message. A replayed `requestId` returns the original, even once the chat is read-only. */
+export async function sendMessage(
+  pool: Pool,
+  senderId: string,
+  input: MessageInput,
+  now: Date,
+): Promise<{ message: Message; isReplay: boolean }> {
+  await consumeRateLimit(pool, MESSAGE_RATE_LIMIT, senderId);
+  return runTransaction(pool, async (client) => {
+    const chat = await requireChat(client, senderId, input.chatId);
+    const readonlyReason = getReadonlyReason(chat);
+    const message = readonlyReason ? undefined : await insertMessage(client, senderId, input, now);
+    if (message) {
+      await announceMessage(client, message, chat.partnerId);
+      return { message, isReplay: false };
+    }
+
+    const originalMessage = await findMessageByRequest(client, senderId, input.requestId);
+    if (!originalMessage) throw new ApiError('chat_readonly', `chat ${input.chatId} is read-only: ${readonlyReason}`);
+    return { message: originalMessage, isReplay: true };
+  });
+}

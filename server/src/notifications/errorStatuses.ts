@@ -1,0 +1,3 @@
+export const notificationErrorStatuses = {
+  push_unavailable: 503,
+} as const;
