@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppleSignIn } from '@/api/auth';
-import { getErrorCode } from '@/api/errors';
+import { ApiError } from '@/api/errors';
 import { Button, ErrorNotice, Notice } from '@/components/ui';
 import { useServices } from '@/services/context';
 
@@ -12,7 +12,7 @@ export function AppleSignInButton(): ReactElement | null {
   const { appleSignIn } = useServices();
   const signIn = useAppleSignIn(appleSignIn.signIn);
   const [isAvailable, setIsAvailable] = useState(false);
-  const isAppleError = getErrorCode(signIn.error).startsWith('ERR_');
+  const isAppleError = signIn.isError && !(signIn.error instanceof ApiError);
 
   useEffect(() => {
     void appleSignIn.checkAvailability().then(setIsAvailable);

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
+import { STACK_OPTIONS } from '@/components/app/stackOptions';
 import { PROFILE_FORM_DEFAULTS, profileFormSchema, type ProfileForm } from '@/lib/profileForm';
 import { useSuggestedNameStore } from '@/store/suggestedName';
 
@@ -16,7 +17,7 @@ export default function OnboardingLayout(): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </FormProvider>
   );
 }
