@@ -17,6 +17,7 @@ export const colors = {
 
   primary: '#0C6A57',
   primaryDark: '#084C3F',
+  primaryLight: '#2FA483',
   primaryTint: '#DCEBE4',
   premium: '#7A5D12',
   premiumTint: '#F3E7CC',
@@ -35,7 +36,7 @@ export type ColorName = keyof typeof colors;
 export const gradients = {
   hero: ['#0E7A64', colors.primaryDark],
   button: [colors.primary, colors.primaryDark],
-  progress: [colors.primary, '#2FA483'],
+  progress: [colors.primary, colors.primaryLight],
 } as const;
 
 /** Foreground and background pairs for tags, tiles, avatars and notices. */

@@ -8,3 +8,5 @@ export { LevelField } from './LevelField';
 export { NameField } from './NameField';
 export { SideField } from './SideField';
 export { StyleField } from './StyleField';
+export { PlayFields } from './PlayFields';
+export { useProfileField } from './useProfileField';

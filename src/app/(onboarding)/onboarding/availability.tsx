@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from '@/components/onboarding/StepScreen';
-import { useOnboardingField } from '@/components/onboarding/useOnboardingField';
-import { AvailabilityField } from '@/components/profile-fields';
+import { AvailabilityField, useProfileField } from '@/components/profile-fields';
 
 export default function AvailabilityStepScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
-  const availability = useOnboardingField('availability');
+  const availability = useProfileField('availability');
   const title = t('player:slotCount', { count: availability.value.length });
 
   return (

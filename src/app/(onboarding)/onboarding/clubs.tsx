@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StepScreen } from '@/components/onboarding/StepScreen';
-import { useOnboardingField } from '@/components/onboarding/useOnboardingField';
-import { ClubsField } from '@/components/profile-fields';
+import { ClubsField, useProfileField } from '@/components/profile-fields';
 
 export default function ClubsStepScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
-  const clubs = useOnboardingField('clubs');
-  const position = useOnboardingField('position');
+  const clubs = useProfileField('clubs');
+  const position = useProfileField('position');
   const title = t('player:clubCount', { count: clubs.value.length });
 
   return (

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { StepScreen } from '@/components/onboarding/StepScreen';
-import { useOnboardingField } from '@/components/onboarding/useOnboardingField';
-import { GenderField, LevelField, NameField } from '@/components/profile-fields';
+import { GenderField, LevelField, NameField, useProfileField } from '@/components/profile-fields';
 
 export default function LevelStepScreen(): ReactElement {
-  const displayName = useOnboardingField('displayName');
-  const level = useOnboardingField('level');
-  const genderPreference = useOnboardingField('genderPreference');
+  const displayName = useProfileField('displayName');
+  const level = useProfileField('level');
+  const genderPreference = useProfileField('genderPreference');
 
   return (
     <StepScreen stepIndex={0}>

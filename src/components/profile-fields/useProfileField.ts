@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileForm } from '@/lib/profileForm';
 
-type OnboardingField<Value> = { value: Value; onChange: (value: Value) => void; error: string | undefined };
+type ProfileField<Value> = { value: Value; onChange: (value: Value) => void; error: string | undefined };
 
-/** Connects a controlled field to the onboarding form. An edit clears the field's error. */
-export function useOnboardingField<Name extends keyof ProfileForm>(
+/** Connects a controlled field to the enclosing profile form. An edit clears the field's error. */
+export function useProfileField<Name extends keyof ProfileForm>(
   name: Name,
-): OnboardingField<FieldPathValue<ProfileForm, Name>> {
+): ProfileField<FieldPathValue<ProfileForm, Name>> {
   const { t } = useTranslation('onboarding');
   const { clearErrors } = useFormContext<ProfileForm>();
   const { field, fieldState } = useController<ProfileForm, Name>({ name });
