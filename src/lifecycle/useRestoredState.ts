@@ -1,19 +1,22 @@
 import { useEffect, useState } from 'react';
 
 import { restoreQueryCache, startCachePersistence } from '@/api/cachePersistence';
+import { useFiltersStore } from '@/store/filters';
 import { useOfflineQueueStore } from '@/store/offlineQueue';
 import { usePreferencesStore } from '@/store/preferences';
 import { useSessionStore } from '@/store/session';
 
 async function restoreAppState(): Promise<void> {
   await Promise.all(
-    [useSessionStore, usePreferencesStore, useOfflineQueueStore].map((store) => store.persist.rehydrate()),
+    [useSessionStore, usePreferencesStore, useOfflineQueueStore, useFiltersStore].map((store) =>
+      store.persist.rehydrate(),
+    ),
   );
   // An unreadable cache is deleted by the persister, and the app starts with an empty one.
   await Promise.allSettled([restoreQueryCache()]);
 }
 
-/** Loads the session, preferences, offline queue and query cache from storage. Returns true once they are loaded. */
+/** Loads the session, preferences, offline queue, filters and query cache from storage. Returns true once they are loaded. */
 export function useRestoredState(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {

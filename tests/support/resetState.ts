@@ -5,6 +5,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { useConnectivityStore } from '@/store/connectivity';
+import { useFiltersStore } from '@/store/filters';
 import { useOfflineQueueStore } from '@/store/offlineQueue';
 import { usePreferencesStore } from '@/store/preferences';
 import { useSessionStore } from '@/store/session';
@@ -27,6 +28,7 @@ beforeEach(async () => {
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useOfflineQueueStore.setState(useOfflineQueueStore.getInitialState());
+  useFiltersStore.setState(useFiltersStore.getInitialState());
   useConnectivityStore.setState(useConnectivityStore.getInitialState());
   useFakeSettings.setState(useFakeSettings.getInitialState());
   hideToast();

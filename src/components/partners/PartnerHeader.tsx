@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PartnerCard, PartnerDetail } from '@/api/partners';
+import {
+  Avatar,
+  HeroHeader,
+  IconButton,
+  IconText,
+  Row,
+  ScoreRing,
+  Stack,
+  Text,
+  usePlayerLabels,
+} from '@/components/ui';
+import { maxFontScales } from '@/theme';
+
+type PartnerHeaderProps = {
+  card: PartnerCard;
+  reputation: PartnerDetail['reputation'] | undefined;
+  onOpenMenu: () => void;
+};
+
+export function PartnerHeader({ card: { partner, score }, reputation, onOpenMenu }: PartnerHeaderProps): ReactElement {
+  const { t } = useTranslation('partners');
+  const { getLevelLabel, getPlayLabel } = usePlayerLabels();
+  const isVerified = reputation !== undefined && reputation.matchCount > 0;
+
+  return (
+    <HeroHeader
+      trailing={<IconButton variant="onPrimary" icon="ellipsis-horizontal" label={t('menu')} onPress={onOpenMenu} />}
+    >
+      <Row gap="md">
+        <Avatar size="lg" id={partner.id} name={partner.firstName} />
+        <Stack flex gap="xxs">
+          <Text role="heading" variant="title" color="onPrimary" maxFontSizeMultiplier={maxFontScales.fixed}>
+            {partner.firstName}
+          </Text>
+          <Text variant="caption" color="onPrimarySecondary">
+            {getLevelLabel(partner.level)} · {getPlayLabel(partner)}
+          </Text>
+          {reputation && (
+            <IconText
+              icon={isVerified ? 'shield-checkmark' : 'person-circle'}
+              text={
+                isVerified ? t('reputation.matches', { count: reputation.matchCount }) : t('reputation.selfAssessed')
+              }
+              color="onPrimarySecondary"
+              iconColor={isVerified ? 'highlight' : 'onPrimarySecondary'}
+            />
+          )}
+        </Stack>
+        <ScoreRing size="lg" score={score} isOnPrimary />
+      </Row>
+    </HeroHeader>
+  );
+}

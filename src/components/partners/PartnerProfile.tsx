@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+
+import type { PartnerCard, PartnerDetail } from '@/api/partners';
+import { invalidateResources } from '@/api/queryClient';
+import { ScoringLink } from '@/components/resolution/ScoringLink';
+import { Card, Screen } from '@/components/ui';
+
+import { FactorBreakdown } from './FactorBreakdown';
+import { PartnerActions } from './PartnerActions';
+import { PartnerHeader } from './PartnerHeader';
+import { PartnerNotice } from './PartnerNotice';
+import { PartnerRatings } from './PartnerRatings';
+import { SharedClubs } from './SharedClubs';
+import { SharedSlots } from './SharedSlots';
+import { useInviteState } from './useInviteState';
+
+type PartnerProfileProps = {
+  card: PartnerCard;
+  /** What a card lacks. `undefined` until it has loaded. */
+  detail: PartnerDetail | undefined;
+  startsWithInvite: boolean;
+};
+
+export function PartnerProfile({ card, detail, startsWithInvite }: PartnerProfileProps): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(startsWithInvite ? 'invite' : null);
+  const inviteState = useInviteState(card);
+  const canInvite = detail?.canInvite ?? true;
+  const ratings = detail?.reputation?.ratings;
+
+  return (
+    <Screen
+      hero={<PartnerHeader card={card} reputation={detail?.reputation} onOpenMenu={() => setOpenSheet('menu')} />}
+      footer={
+        <PartnerActions
+          partner={card.partner}
+          inviteState={inviteState}
+          canInvite={canInvite}
+          onInvite={() => setOpenSheet('invite')}
+        />
+      }
+      onRefresh={() => invalidateResources('partners', 'suggestions')}
+    >
+      <PartnerNotice card={card} detail={detail} inviteState={inviteState} />
+      <Card>
+        <FactorBreakdown compatibility={card} />
+      </Card>
+      {card.sharedSlots.length > 0 && <SharedSlots slots={card.sharedSlots} nextFreeSlot={detail?.nextFreeSlot} />}
+      <SharedClubs clubs={card.sharedClubs} />
+      {ratings && <PartnerRatings ratings={ratings} />}
+      <ScoringLink />
+    </Screen>
+  );
+}
