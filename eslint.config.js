@@ -12,7 +12,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{src,dev,scripts}/**/*.{ts,tsx}', '*.ts'],
+    files: ['{src,dev}/**/*.{ts,tsx}', '*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
@@ -26,7 +26,10 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: [{ name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons to bundle one font.' }],
+          paths: [
+            { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons to bundle one font.' },
+            { name: 'moment-timezone', message: 'Import @/lib/moment, which bundles less zone data.' },
+          ],
           patterns: [{ group: ['**/dev/**'], message: 'Production code must not import from dev/.' }],
         },
       ],

@@ -10,7 +10,7 @@ import { useRestoredState } from '@/lifecycle/useRestoredState';
 import type { Services } from '@/services/types';
 import { fontAssets } from '@/theme';
 
-const routeContext = require.context('./app');
+import { routeContext } from './routeContext';
 
 interface AppRootProps {
   services: Services;

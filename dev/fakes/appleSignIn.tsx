@@ -13,9 +13,7 @@ const LABELS: Record<string, string> = { es: 'Continuar con Apple', fr: 'Continu
 
 function FakeAppleButton(props: AppleButtonProps): ReactElement {
   const { i18n } = useTranslation();
-  return (
-    <Button {...props} variant="secondary" icon="logo-apple" label={LABELS[i18n.language] ?? 'Continue with Apple'} />
-  );
+  return <Button {...props} variant="dark" icon="logo-apple" label={LABELS[i18n.language] ?? 'Continue with Apple'} />;
 }
 
 /** Signs in with an identity token that the dev server signs with its local keys. */

@@ -1,13 +1,12 @@
 import { registerApp } from '@/registerApp';
 import { createPhoneServices } from '@/services/phoneServices';
-import Constants from 'expo-constants';
 
 import { vendorFakes } from '../fakes';
 import { DevPanel } from '../panel/DevPanel';
 import { getApiUrl } from '../ports';
 
-// The API runs on the computer that served this bundle.
-const { hostname, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+// @expo/metro-runtime sets `location` to the address of the computer that served this bundle.
+const { hostname, port } = location;
 
 registerApp(
   { ...createPhoneServices(getApiUrl(hostname, port, 'phone')), ...vendorFakes },

@@ -4,7 +4,7 @@ import type { Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  removeOldestQuery,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
@@ -13,12 +13,25 @@ import { getSessionToken } from '@/store/session';
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
 const WRITE_THROTTLE_MS = 250;
+// Android cannot read back an AsyncStorage value of more than about 2 MB.
+const MAX_STORED_LENGTH = 1_000_000;
+
+/** Leaves out the largest queries, such as a long chat scrolled to its start, when the cache would not fit. */
+function serializeCache(client: PersistedClient): string {
+  const serialized = JSON.stringify(client);
+  if (serialized.length <= MAX_STORED_LENGTH) return serialized;
+  const { queries } = client.clientState;
+  const lengths = queries.map((query) => JSON.stringify(query).length);
+  const largestIndex = lengths.indexOf(Math.max(...lengths));
+  const remainingQueries = queries.filter((_query, index) => index !== largestIndex);
+  return serializeCache({ ...client, clientState: { ...client.clientState, queries: remainingQueries } });
+}
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'dupla.cache',
   throttleTime: WRITE_THROTTLE_MS,
-  retry: removeOldestQuery,
+  serialize: serializeCache,
 });
 
 /** A stored cache is discarded unless the same session and the same app version wrote it. */

@@ -1,8 +1,8 @@
 import {
+  AxiosError,
   CanceledError,
   create,
   isAxiosError,
-  isCancel,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
@@ -38,12 +38,10 @@ function handleResponse(response: AxiosResponse): AxiosResponse {
 }
 
 function handleError(error: unknown): never {
-  if (!isAxiosError(error)) throw error;
-  const { config } = error;
+  if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
   const apiError = convertAxiosError(error);
-  if (isCancel(error)) throw error;
   useConnectivityStore.setState({ isApiReachable: !isConnectionError(apiError) });
-  if (apiError.status === 401 && config?.headers.Authorization === getAuthorizationHeader()) endSession();
+  if (apiError.status === 401 && error.config?.headers.Authorization === getAuthorizationHeader()) endSession();
   throw apiError;
 }
 

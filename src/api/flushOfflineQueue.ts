@@ -21,6 +21,7 @@ export type RequestOutcome<Response = unknown> =
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 const outcomeListeners = new Map<string, (outcome: RequestOutcome) => void>();
+const unstoredRequestIds = new Set<string>();
 let lastFlush: Promise<void> = Promise.resolve();
 
 function isRefusal(error: unknown): error is ApiError {
@@ -40,7 +41,7 @@ async function sendRequest({ path, body, requestId }: QueuedRequest): Promise<Re
 async function sendPendingRequests(): Promise<void> {
   while (!getIsOffline()) {
     const request = findNextRequest(getCachedMe()?.id);
-    if (!request) return;
+    if (!request || unstoredRequestIds.has(request.requestId)) return;
     const outcome = await sendRequest(request);
     if (outcome.status === 'queued') return;
     outcomeListeners.get(request.requestId)?.(outcome);
@@ -57,6 +58,19 @@ export function flushOfflineQueue(): Promise<void> {
   return lastFlush;
 }
 
+/** Keeps a running flush away from `request` until it is in storage, and withdraws it if the write fails. */
+async function storeRequest(request: QueuedRequest): Promise<void> {
+  unstoredRequestIds.add(request.requestId);
+  try {
+    await appendRequest(request);
+  } catch (error) {
+    await removeRequest(request.requestId);
+    throw error;
+  } finally {
+    unstoredRequestIds.delete(request.requestId);
+  }
+}
+
 /** Stores `request`, flushes the queue and returns what became of the request. */
 export async function enqueueRequest(request: QueuedRequest): Promise<RequestOutcome> {
   let outcome: RequestOutcome = { status: 'queued' };
@@ -64,7 +78,7 @@ export async function enqueueRequest(request: QueuedRequest): Promise<RequestOut
     outcome = finalOutcome;
   });
   try {
-    await appendRequest(request);
+    await storeRequest(request);
     await flushOfflineQueue();
     return outcome;
   } finally {

@@ -28,7 +28,7 @@ function AppleButton({ onPress, style }: AppleButtonProps): ReactElement {
   return (
     <AppleAuthentication.AppleAuthenticationButton
       buttonType={AppleAuthentication.AppleAuthenticationButtonType.CONTINUE}
-      buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.WHITE}
+      buttonStyle={AppleAuthentication.AppleAuthenticationButtonStyle.BLACK}
       cornerRadius={sizes.button / 2}
       onPress={onPress}
       style={[{ height: sizes.button }, style]}
