@@ -13,7 +13,7 @@ export const colors = {
   onPrimary: '#FFFFFF',
   onPrimarySecondary: '#E3F6EE',
   /** Translucent fill for controls on a green surface. */
-  onPrimaryFill: 'rgba(255, 255, 255, 0.14)',
+  onPrimaryFill: 'rgba(255, 255, 255, 0.12)',
 
   primary: '#0C6A57',
   primaryDark: '#084C3F',
@@ -34,7 +34,7 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 
 export const gradients = {
-  hero: ['#0E7A64', colors.primaryDark],
+  hero: ['#0D705C', colors.primaryDark],
   button: [colors.primary, colors.primaryDark],
   progress: [colors.primary, colors.primaryLight],
 } as const;

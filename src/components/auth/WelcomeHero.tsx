@@ -32,6 +32,6 @@ export function WelcomeHero(): ReactElement {
 
 const styles = StyleSheet.create({
   // The factor outweighs the body's, so that the hero takes the spare height.
-  hero: { flexGrow: 20, paddingHorizontal: spacing.xl },
+  hero: { flexGrow: 100, paddingHorizontal: spacing.xl },
   content: { flexGrow: 1, paddingTop: spacing.lg },
 });

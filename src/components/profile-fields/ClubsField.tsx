@@ -68,7 +68,7 @@ export function ClubsField({
       <Row>
         <Button
           flex
-          variant="secondary"
+          variant="card"
           size="sm"
           icon="navigate"
           label={t('clubs.nearMe')}
@@ -77,7 +77,7 @@ export function ClubsField({
         />
         <Button
           flex
-          variant="secondary"
+          variant="card"
           size="sm"
           icon={isMapVisible ? 'list' : 'map'}
           label={isMapVisible ? t('clubs.hideMap') : t('clubs.showMap')}

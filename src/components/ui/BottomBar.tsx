@@ -18,7 +18,7 @@ export function BottomBar({ summary, children }: BottomBarProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, { paddingBottom: spacing.md + insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(spacing.md, insets.bottom + spacing.xs) }]}>
       {summary ? (
         <Row gap="md">
           <Stack flex aria-live="polite">

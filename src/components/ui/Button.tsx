@@ -13,6 +13,7 @@ type Appearance = { foreground: ColorName; background: ColorName; border?: Color
 const APPEARANCES = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'field', border: 'border' },
+  card: { foreground: 'text', background: 'card', border: 'border' },
   ghost: { foreground: 'primary', background: 'transparent' },
   danger: { foreground: 'onPrimary', background: 'danger' },
   dangerGhost: { foreground: 'danger', background: 'transparent' },

@@ -40,7 +40,7 @@ export function Notice({ message, title, tone = 'primary', icon, action }: Notic
       </Stack>
       {action && (
         <Stack style={styles.action}>
-          <TextLink label={action.label} onPress={action.onPress} color={foreground} />
+          <TextLink label={action.label} onPress={action.onPress} color={foreground} isUnderlined />
         </Stack>
       )}
     </Row>

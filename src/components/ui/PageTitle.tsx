@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { maxFontScales } from '@/theme';
+import { maxFontScales, spacing } from '@/theme';
 
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ type PageTitleProps = { title: string; subtitle: string };
 /** The large heading that opens the body of a step in a flow. */
 export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.title}>
       <Text role="heading" variant="display" maxFontSizeMultiplier={maxFontScales.fixed}>
         {title}
       </Text>
@@ -18,3 +19,7 @@ export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingBottom: spacing.xs },
+});

@@ -10,6 +10,8 @@ type TextLinkProps = {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** For an action beside text of the same colour. */
+  isUnderlined?: boolean;
   role?: 'link' | 'button';
   'aria-label'?: string;
 };
@@ -18,12 +20,13 @@ type TextLinkProps = {
 export function TextLink({
   label,
   color = 'primary',
+  isUnderlined = false,
   role = 'button',
   ...touchableProps
 }: TextLinkProps): ReactElement {
   return (
     <Touchable role={role} style={styles.link} {...touchableProps}>
-      <Text variant="captionStrong" color={color} align="center">
+      <Text variant="captionStrong" color={color} align="center" style={isUnderlined && styles.underlined}>
         {label}
       </Text>
     </Touchable>
@@ -32,4 +35,5 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
 });
