@@ -14,7 +14,11 @@ test('stores no coordinates when location is denied', async ({ town, signIn, ope
   await onboarding.finishWithClub(town.club.name);
 
   await expect(page.getByRole('heading', TODAY_HEADING)).toBeVisible();
-  expect((await player.api.get('/me')).data.profile).toMatchObject({ homeLat: null, homeLon: null, clubIds: [town.club.id] });
+  expect((await player.api.get('/me')).data.profile).toMatchObject({
+    homeLat: null,
+    homeLon: null,
+    clubIds: [town.club.id],
+  });
 });
 
 test('lets the first player in a country add a club and finish', async ({ signIn, openApp, t }) => {
@@ -32,7 +36,10 @@ test('lets the first player in a country add a club and finish', async ({ signIn
   await onboarding.getButton('Find partners').click();
 
   await expect(page.getByRole('heading', TODAY_HEADING)).toBeVisible();
-  expect((await player.api.get('/me')).data.profile).toMatchObject({ countryCode: 'NO', clubs: [{ name: 'Pádel Tromsø' }] });
+  expect((await player.api.get('/me')).data.profile).toMatchObject({
+    countryCode: 'NO',
+    clubs: [{ name: 'Pádel Tromsø' }],
+  });
 });
 
 test('suggests only women to a woman who chose women-only in onboarding', async ({ town, signIn, openApp, t }) => {

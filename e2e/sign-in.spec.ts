@@ -1,7 +1,12 @@
 import { expect, test } from './support';
 import { createOnboardingDriver } from './support/onboarding';
 
-test('opens Today for a returning player who types the address with capitals and spaces', async ({ town, openApp, waitForEmails, t }) => {
+test('opens Today for a returning player who types the address with capitals and spaces', async ({
+  town,
+  openApp,
+  waitForEmails,
+  t,
+}) => {
   const player = await town.createPlayer();
   const page = await openApp(null);
   const onboarding = createOnboardingDriver(page, t);

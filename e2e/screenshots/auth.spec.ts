@@ -27,7 +27,10 @@ test('email entry', async ({ openApp, capture, t }) => {
   await emailField.fill(EMAIL);
   await capture(page, 'auth-email');
 
-  for (const [status, code] of [[503, 'email_unavailable'], [429, 'rate_limited']] as const) {
+  for (const [status, code] of [
+    [503, 'email_unavailable'],
+    [429, 'rate_limited'],
+  ] as const) {
     await failRequests(page, '/auth/email/code', { status, code });
     await submitButton.click();
     await expect(page.getByText(t(`auth:errors.${code}`))).toBeVisible();

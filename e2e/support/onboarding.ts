@@ -59,5 +59,18 @@ export function createOnboardingDriver(page: Page, t: Translate) {
     await page.getByRole('textbox', { name: t('onboarding:addClub.city') }).fill(city);
   }
 
-  return { getButton, chooseOption, pressContinue, requestCode, enterCode, fillLevelStep, fillStyleStep, fillAvailabilityStep, openClubsStep, searchClubs, finishWithClub, fillClubForm };
+  return {
+    getButton,
+    chooseOption,
+    pressContinue,
+    requestCode,
+    enterCode,
+    fillLevelStep,
+    fillStyleStep,
+    fillAvailabilityStep,
+    openClubsStep,
+    searchClubs,
+    finishWithClub,
+    fillClubForm,
+  };
 }
