@@ -1,5 +1,6 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
+import { getOpenInvitesColumn, type OpenInvite } from '../invites/openInvites.ts';
 import type { Coordinates } from './geography.ts';
 import type { Player, Viewer } from './player.ts';
 import {
@@ -26,6 +27,8 @@ export interface DetailedViewer extends Viewer, Coordinates {
   clubs: SharedClub[];
   /** The date of the stored list, or null when there is none. */
   listDate: string | null;
+  counter: { date: string; count: number } | null;
+  openInvites: OpenInvite[];
 }
 
 export interface Pairs {
@@ -43,6 +46,8 @@ const IS_PREMIUM_COLUMN = `
 const SELECT_PAIRS = `
   SELECT ${PLAYER_COLUMNS}, ${RELATIONS_COLUMN}, ${IS_PREMIUM_COLUMN},
     max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
+    (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = $2) AS counter,
+    ${getOpenInvitesColumn('$2', '$1')} AS "openInvites",
     (SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club) AS clubs,
     (
       SELECT json_agg(candidate) FROM (
@@ -59,9 +64,9 @@ function toDetailedCandidate(row: CandidateRow): DetailedCandidate {
 }
 
 function toDetailedViewer(row: PairsRow): DetailedViewer {
-  const { lat, lon, maxDistanceKm, timeZone, isPremium, clubs, listDate } = row;
-  const relations = toRelations(row.relations);
-  return Object.assign(toPlayer(row), { maxDistanceKm, relations, lat, lon, timeZone, isPremium, clubs, listDate });
+  const { lat, lon, maxDistanceKm, timeZone, isPremium, clubs, listDate, counter, openInvites } = row;
+  const details = { lat, lon, timeZone, isPremium, clubs, listDate, counter, openInvites };
+  return Object.assign(toPlayer(row), { maxDistanceKm, relations: toRelations(row.relations) }, details);
 }
 
 /**

@@ -6,5 +6,6 @@ import type { PartnerCard } from './suggestionSchemas.ts';
 export function toPartnerCard(viewer: DetailedViewer, candidate: DetailedCandidate): PartnerCard {
   const { partner, compatibility, sharedSlots, sharedClubs, distanceKm } = toPairView(viewer, candidate);
   const { score, factors, reasons } = compatibility;
-  return { partner, score, factors, reasons, sharedSlots, sharedClubs, distanceKm };
+  const openInvite = viewer.openInvites.findLast(({ partnerId }) => partnerId === candidate.id) ?? null;
+  return { partner, score, factors, reasons, sharedSlots, sharedClubs, distanceKm, openInvite };
 }

@@ -1,7 +1,10 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
+import { hasPastMatch } from '../invites/queries.ts';
+import { getNextFreeSlot } from '../invites/schedule.ts';
+import { getReputation } from '../results/reputation.ts';
 import { RESOLUTION_RADIUS_KM } from './classification.ts';
-import { getVisibility, isEligible } from './eligibility.ts';
+import { getExclusionCode, getVisibility } from './eligibility.ts';
 import { calculateDistanceKm } from './geography.ts';
 import { getPairs, hasInviteBetween, type DetailedCandidate, type DetailedViewer } from './pairQueries.ts';
 import { toPartnerCard } from './partnerCard.ts';
@@ -32,7 +35,15 @@ export async function getPartnerDetail(
   now: Date,
 ): Promise<PartnerDetail> {
   const { viewer, candidate } = await getViewablePair(db, userId, partnerId, now);
-  return { ...toPartnerCard(viewer, candidate), canInvite: isEligible(viewer, candidate) };
+  const exclusionCode = getExclusionCode(viewer, candidate);
+  const isAllowedRecipient = exclusionCode === null || (await hasPastMatch(db, userId, partnerId, now));
+  return {
+    ...toPartnerCard(viewer, candidate),
+    exclusionCode,
+    canInvite: isAllowedRecipient && viewer.status !== 'paused',
+    nextFreeSlot: await getNextFreeSlot(db, userId, partnerId, now),
+    reputation: await getReputation(db, partnerId, now),
+  };
 }
 
 /** The stored list needs no write: its next read drops the dismissed partner and refills. */

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { COURT_TYPES } from '../clubs/schemas.ts';
 import { idSchema } from '../http/schemas.ts';
+import { openInviteSchema } from '../invites/openInvites.ts';
+import { freeSlotSchema } from '../invites/schedule.ts';
 import { availabilitySlotSchema, coachingSchema, dayPartSchema, sideSchema, styleSchema } from '../profiles/schemas.ts';
+import { reputationSchema } from '../results/reputation.ts';
 import { compatibilitySchema, partnerSchema } from './compatibilitySchemas.ts';
+import { EXCLUSION_CODES } from './eligibility.ts';
 
 export const ADVANCED_FILTER_NAMES = ['style', 'coaching', 'side'] as const;
 
@@ -31,6 +35,7 @@ const partnerCardSchema = z
     sharedSlots: z.array(availabilitySlotSchema),
     sharedClubs: z.array(sharedClubSchema),
     distanceKm: z.number(),
+    openInvite: openInviteSchema.nullable(),
   })
   .meta({ id: 'PartnerCard' });
 export type PartnerCard = z.infer<typeof partnerCardSchema>;
@@ -39,12 +44,20 @@ const suggestionSchema = partnerCardSchema
   .extend({ rank: z.number(), isPriority: z.boolean().describe('Premium priority moved this card up.') })
   .meta({ id: 'Suggestion' });
 
-export const suggestionListSchema = z.object({ suggestions: z.array(suggestionSchema) }).meta({ id: 'SuggestionList' });
+export const suggestionListSchema = z
+  .object({
+    suggestions: z.array(suggestionSchema),
+    remainingInviteCount: z.number().nullable().describe('Null when unlimited.'),
+  })
+  .meta({ id: 'SuggestionList' });
 export type SuggestionList = z.infer<typeof suggestionListSchema>;
 
 export const partnerDetailSchema = partnerCardSchema
   .extend({
-    canInvite: z.boolean().describe('The partner is eligible or a past partner. The invite limit is separate.'),
+    exclusionCode: z.enum(EXCLUSION_CODES).nullable(),
+    nextFreeSlot: freeSlotSchema.nullable(),
+    reputation: reputationSchema,
+    canInvite: z.boolean().describe('The viewer is not paused, and the partner is eligible or a past partner.'),
   })
   .meta({ id: 'PartnerDetail' });
 export type PartnerDetail = z.infer<typeof partnerDetailSchema>;

@@ -1,5 +1,6 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
+import { calculateRemainingInviteCount } from '../invites/limit.ts';
 import { getListDate } from './listDate.ts';
 import { getPairs, type DetailedCandidate, type DetailedViewer } from './pairQueries.ts';
 import { toPartnerCard } from './partnerCard.ts';
@@ -31,8 +32,9 @@ async function selectDailyList(
   return loadSelection(db, viewer, await generateList(db, viewer, now), now);
 }
 
-function toSuggestionList(viewer: DetailedViewer, selection: Selection): SuggestionList {
+function toSuggestionList(viewer: DetailedViewer, selection: Selection, now: Date): SuggestionList {
   return {
+    remainingInviteCount: calculateRemainingInviteCount(viewer, now),
     suggestions: applyPremiumPriority(selection).map(({ candidate, isPriority }, index) => ({
       rank: index + 1,
       isPriority,
@@ -49,10 +51,10 @@ export async function getSuggestions(
 ): Promise<SuggestionList> {
   const { viewer, candidates } = await getPairs(db, userId, 'stored', now);
   assertFiltersAllowed(viewer, filters);
-  if (viewer.status === 'paused') return toSuggestionList(viewer, []);
+  if (viewer.status === 'paused') return toSuggestionList(viewer, [], now);
   const selection =
     Object.keys(filters).length > 0
       ? await loadSelection(db, viewer, await selectPartnerIds(db, viewer, filters, now), now)
       : await selectDailyList(db, viewer, candidates, now);
-  return toSuggestionList(viewer, selection);
+  return toSuggestionList(viewer, selection, now);
 }

@@ -43,6 +43,7 @@ describe('GET /suggestions', () => {
         sharedSlots: [{ day: 1, slot: 'eve' }],
         sharedClubs: [{ id: viewer.clubId, name: 'Pádel Norte', city: 'Madrid' }],
         distanceKm: 3,
+        openInvite: null,
       },
     ]);
   });
