@@ -1,0 +1,111 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { moment } from '@/lib/moment';
+import type { QueuedRequest } from '@/store/offlineQueue';
+
+import { apiClient } from './client';
+import { useMe } from './me';
+import { invalidateResources, queryClient } from './queryClient';
+import { defineRequestKind } from './queuedRequests';
+import type { Resource, Schemas } from './types';
+
+export type Invite = Schemas['Invite'];
+export type InviteDirection = Invite['direction'];
+type InvitePage = Schemas['InvitePage'];
+type InviteBody = Omit<Schemas['NewInvite'], 'requestId'>;
+
+interface QueuedInviteSummary {
+  firstName: string;
+  clubName: string;
+  timeZone: string;
+}
+
+export type QueuedInvite = QueuedRequest<InviteBody, QueuedInviteSummary>;
+
+interface InviteActionRequest {
+  inviteId: string;
+  action: 'accept' | 'decline' | 'cancel' | 'not-played';
+}
+
+/** The resources whose screens change with an invite. */
+export const INVITE_RESOURCES: Resource[] = ['invites', 'suggestions', 'partners', 'exclusions', 'chats', 'results'];
+
+export const inviteRequests = defineRequestKind<InviteBody, QueuedInviteSummary, Invite>({
+  name: 'invite',
+  invalidates: INVITE_RESOURCES,
+});
+
+/** Stores an invite under its own key, so that its chat and result form open offline. */
+function cacheInvite(invite: Invite): void {
+  queryClient.setQueryData(['invites', 'detail', invite.id], invite);
+}
+
+async function fetchInvitePage(direction: InviteDirection, cursor: string | null): Promise<InvitePage> {
+  const { data } = await apiClient.get<InvitePage>('/invites', { params: { direction, cursor } });
+  data.invites.filter(({ phase, chatId }) => phase === 'pending' || chatId).forEach(cacheInvite);
+  return data;
+}
+
+async function fetchInviteSummary(): Promise<Schemas['InviteSummary']> {
+  const { data } = await apiClient.get<Schemas['InviteSummary']>('/invites/summary');
+  if (data.nextMatch) cacheInvite(data.nextMatch);
+  return data;
+}
+
+export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<InfiniteData<InvitePage>> {
+  return useInfiniteQuery({
+    queryKey: ['invites', 'list', direction],
+    queryFn: ({ pageParam }) => fetchInvitePage(direction, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function useInvite(inviteId: string): UseQueryResult<Invite> {
+  return useQuery({
+    queryKey: ['invites', 'detail', inviteId],
+    queryFn: async () => (await apiClient.get<Invite>(`/invites/${inviteId}`)).data,
+  });
+}
+
+export function useInviteSummary(): UseQueryResult<Schemas['InviteSummary']> {
+  return useQuery({ queryKey: ['invites', 'summary'], queryFn: fetchInviteSummary });
+}
+
+export function useInviteOptions(partnerId: string): UseQueryResult<Schemas['InviteOptions']> {
+  return useQuery({
+    queryKey: ['invites', 'options', partnerId],
+    queryFn: async () => (await apiClient.get<Schemas['InviteOptions']>(`/partners/${partnerId}/invite-options`)).data,
+  });
+}
+
+/** Today's free invites, less those in the offline queue. Null for a premium user, and until the count is known. */
+export function useInviteAllowance(): { remainingCount: number; limit: number } | null {
+  const isPremium = useMe().data?.plan === 'premium';
+  const { data: summary, dataUpdatedAt } = useInviteSummary();
+  const queuedCount = inviteRequests.useRequests().filter(({ refusal }) => !refusal).length;
+  if (isPremium || !summary || summary.remainingInviteCount === null) return null;
+
+  const limit = summary.dailyInviteLimit;
+  // A count that was cached before local midnight has since been reset on the server.
+  const serverCount = moment().isSame(dataUpdatedAt, 'day') ? summary.remainingInviteCount : limit;
+  return { remainingCount: Math.max(0, serverCount - queuedCount), limit };
+}
+
+export function useInviteAction(): UseMutationResult<Invite, Error, InviteActionRequest> {
+  return useMutation({
+    mutationFn: async ({ inviteId, action }: InviteActionRequest) =>
+      (await apiClient.post<Invite>(`/invites/${inviteId}/${action}`)).data,
+    onSuccess: cacheInvite,
+    // A refusal means that the invite has changed on the server, so it is fetched again as well.
+    onSettled: () => void invalidateResources(...INVITE_RESOURCES),
+  });
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { DateOption } from '@/components/ui';
+import { useDateFormat } from '@/i18n/useDateFormat';
+import { getFreeStarts } from '@/lib/inviteChoice';
+
+import { RadioScroller } from './RadioScroller';
+
+type InviteDatePickerProps = {
+  dates: Schemas['InviteDateOption'][];
+  selectedDate: string | undefined;
+  onChange: (date: string) => void;
+};
+
+export function InviteDatePicker({ dates, selectedDate, onChange }: InviteDatePickerProps): ReactElement {
+  const { t } = useTranslation(['invites', 'player']);
+  const { formatWeekday, formatDayOfMonth, formatLongDate } = useDateFormat();
+
+  function renderDate(option: Schemas['InviteDateOption'], isSelected: boolean): ReactElement {
+    const isBooked = getFreeStarts(option).length === 0;
+    const dayPartLabels = option.dayParts.map((dayPart) => t(`player:dayParts.${dayPart}`));
+    const caption = isBooked ? t('sheet.booked') : dayPartLabels.join(' · ');
+    return (
+      <DateOption
+        weekday={formatWeekday(option.date)}
+        day={formatDayOfMonth(option.date)}
+        caption={caption}
+        aria-label={`${formatLongDate(option.date)}, ${caption}`}
+        isSelected={isSelected}
+        disabled={isBooked}
+        onPress={() => onChange(option.date)}
+      />
+    );
+  }
+
+  return (
+    <RadioScroller
+      label={t('sheet.date')}
+      items={dates}
+      getKey={({ date }) => date}
+      selectedKey={selectedDate}
+      renderItem={renderDate}
+    />
+  );
+}
