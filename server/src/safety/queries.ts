@@ -6,7 +6,7 @@ const EVIDENCE_MESSAGE_COUNT = 50;
 
 interface BlockRow {
   id: string;
-  displayName: string | null;
+  displayName: string;
   blockedAt: Date;
 }
 
@@ -41,7 +41,8 @@ export async function listBlockRows(
   const { rows } = await db.query<BlockRow>(
     `SELECT blocked_id AS id, display_name AS "displayName", blocks.created_at AS "blockedAt"
      FROM blocks JOIN users ON users.id = blocked_id
-     WHERE blocker_id = $1 AND ($3::timestamptz IS NULL OR (blocks.created_at, blocked_id) < ($3, $4))
+     WHERE blocker_id = $1 AND deleted_at IS NULL
+       AND ($3::timestamptz IS NULL OR (blocks.created_at, blocked_id) < ($3, $4))
      ORDER BY blocks.created_at DESC, blocked_id DESC LIMIT $2`,
     [blockerId, limit, ...(cursor ?? [null, null])],
   );

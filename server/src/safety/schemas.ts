@@ -24,7 +24,7 @@ export const blockListQuerySchema = z.object({
 const blockedPlayerSchema = z
   .object({
     id: idSchema,
-    firstName: z.string().nullable().describe('Null when the user has deleted their account'),
+    firstName: z.string(),
     blockedAt: instantSchema,
   })
   .meta({ id: 'BlockedPlayer' });

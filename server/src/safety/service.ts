@@ -31,13 +31,11 @@ export async function listBlockedPlayers(
   const rows = await listBlockRows(db, userId, { ...query, limit: PAGE_SIZE + 1 });
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
-    players: rows
-      .slice(0, PAGE_SIZE)
-      .map(({ id, displayName, blockedAt }) => ({
-        id,
-        firstName: displayName && getFirstName(displayName),
-        blockedAt,
-      })),
+    players: rows.slice(0, PAGE_SIZE).map(({ id, displayName, blockedAt }) => ({
+      id,
+      firstName: getFirstName(displayName),
+      blockedAt,
+    })),
     nextCursor: lastRow ? `${lastRow.blockedAt.toISOString()}_${lastRow.id}` : null,
   };
 }
