@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IconText, TextField } from '@/components/ui';
+import { TextField } from '@/components/ui';
 import { CITY_MAX_LENGTH, CLUB_NAME_MAX_LENGTH, type ClubForm } from '@/lib/clubForm';
 import type { Coordinates } from '@/services/types';
 
@@ -43,7 +43,6 @@ export function ClubFormFields({ control, knownPosition }: ClubFormFieldsProps):
         city={city.field.value}
         knownPosition={knownPosition}
       />
-      <IconText icon="eye" text={t('addClub.publicNote')} color="textSecondary" iconColor="textSecondary" />
     </>
   );
 }

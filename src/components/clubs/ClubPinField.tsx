@@ -29,6 +29,7 @@ export function ClubPinField({ value, onChange, error, city, knownPosition }: Cl
   return (
     <Stack gap="sm">
       <SectionLabel label={t('addClub.position')} />
+      <IconText icon="eye" text={t('addClub.publicNote')} color="textSecondary" iconColor="textSecondary" />
       <Row wrap>
         <Button
           variant="secondary"

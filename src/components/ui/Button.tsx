@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   md: { minHeight: sizes.button },
-  sm: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  sm: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: spacing.md },
   flex: { flex: 1 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.pill },
   label: { flexShrink: 1 },

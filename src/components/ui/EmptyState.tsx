@@ -49,6 +49,6 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg },
+  state: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
   actions: { minWidth: '60%', maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, tones, type Tone } from '@/theme';
 
@@ -10,6 +10,9 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { useAnnouncement } from './useAnnouncement';
+
+// The action wraps to its own line when it would leave the text narrower than this.
+const MIN_BODY_WIDTH = 220;
 
 type NoticeProps = {
   message: string;
@@ -26,29 +29,41 @@ export function Notice({ message, title, tone = 'primary', icon, action }: Notic
   useAnnouncement(isError ? message : undefined);
 
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={foreground} />
-      <Stack flex accessible role={isError ? 'alert' : undefined} style={styles.text}>
-        {!!title && (
-          <Text variant="bodyStrong" color={foreground}>
-            {title}
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Row style={styles.body}>
+        <Icon name={icon ?? (isError ? 'alert-circle' : 'information-circle')} color={foreground} />
+        <Stack flex accessible role={isError ? 'alert' : undefined}>
+          {!!title && (
+            <Text variant="bodyStrong" color={foreground}>
+              {title}
+            </Text>
+          )}
+          <Text variant={title ? 'caption' : 'captionStrong'} color={foreground}>
+            {message}
           </Text>
-        )}
-        <Text variant={title ? 'caption' : 'captionStrong'} color={foreground}>
-          {message}
-        </Text>
-      </Stack>
-      {action && (
-        <Stack style={styles.action}>
-          <TextLink label={action.label} onPress={action.onPress} color={foreground} isUnderlined />
         </Stack>
+      </Row>
+      {action && (
+        <View style={styles.action}>
+          <TextLink label={action.label} onPress={action.onPress} color={foreground} isUnderlined />
+        </View>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.md },
-  text: { paddingVertical: spacing.md },
-  action: { maxWidth: '35%' },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    padding: spacing.md,
+    borderRadius: radii.md,
+  },
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BODY_WIDTH },
+  // The touch target extends into the notice's padding.
+  action: { marginVertical: -spacing.sm },
 });
