@@ -24,15 +24,16 @@ export async function applyCancellation(db: Database, invite: CancellableInvite,
   await enqueueNotifications(db, [{ userId: invite.partnerId, type: 'invite_cancelled', inviteId: invite.id }]);
 }
 
-async function lockOpenInvites(db: Database, scope: InviteScope, now: Date): Promise<CancellableInvite[]> {
+/** `conditionSql` reads the acting user's id from $1. The caller holds that user's row lock. */
+async function cancelInvitesWhere(db: Database, conditionSql: string, values: unknown[], now: Date): Promise<void> {
   const { rows } = await db.query<CancellableInvite>(
     `SELECT id, from_id AS "fromId", to_id AS "toId", ${getPartnerIdExpression('$1')} AS "partnerId",
        slot_start AS "slotStart"
-     FROM invites WHERE ${SCOPE_CONDITION} AND ${getOpenInviteCondition('$3')}
+     FROM invites WHERE ${conditionSql}
      ORDER BY id FOR NO KEY UPDATE`,
-    [scope.userId, scope.partnerId, now],
+    values,
   );
-  return rows;
+  for (const invite of rows) await applyCancellation(db, invite, now);
 }
 
 async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<void> {
@@ -50,6 +51,16 @@ async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<v
  */
 export async function cancelOpenInvites(db: Database, scope: InviteScope, now: Date): Promise<void> {
   await lockUsers(db, scope.partnerId ? [scope.userId, scope.partnerId] : [scope.userId]);
-  for (const invite of await lockOpenInvites(db, scope, now)) await applyCancellation(db, invite, now);
+  const conditionSql = `${SCOPE_CONDITION} AND ${getOpenInviteCondition('$3')}`;
+  await cancelInvitesWhere(db, conditionSql, [scope.userId, scope.partnerId, now], now);
   await publishReadOnlyChats(db, scope);
+}
+
+/** After a profile edit, cancels the user's pending invites that a women-only setting forbids. Accepted matches stay. */
+export async function cancelWomenOnlyConflicts(db: Database, userId: string, now: Date): Promise<void> {
+  const conditionSql = `${getParticipantCondition('$1')} AND status = 'pending' AND expires_at > $2 AND (
+    SELECT bool_or(is_women_only) AND bool_or(gender IS DISTINCT FROM 'woman')
+    FROM profiles WHERE user_id IN (from_id, to_id)
+  )`;
+  await cancelInvitesWhere(db, conditionSql, [userId, now], now);
 }
