@@ -1,0 +1,28 @@
+import { cacheLiveMessage } from '@/api/chats';
+import { invalidateResources } from '@/api/queryClient';
+import type { Resource } from '@/api/types';
+import { markOutboxMessageFailed, removeOutboxMessages } from '@/store/chatOutbox';
+
+import type { ServerFrame } from './socketClient';
+
+const INVALIDATED_RESOURCES: Partial<Record<ServerFrame['type'], Resource[]>> = {
+  'chat.message': ['invites'],
+  'chat.readonly': ['chats', 'invites'],
+  'invite.updated': ['invites', 'chats', 'suggestions', 'partners', 'exclusions', 'results', 'history'],
+  'event.updated': ['events', 'portal'],
+  'account.updated': ['me', 'portal', 'events', 'suggestions', 'partners', 'invites', 'results', 'history'],
+  resync: ['chats', 'invites', 'results', 'events', 'portal', 'me'],
+};
+
+/** Brings the query cache and the outbox up to date with a frame. A frame of an unknown type has no effect. */
+export async function applyFrame(frame: ServerFrame): Promise<void> {
+  if (frame.type === 'chat.message') {
+    await cacheLiveMessage(frame.message);
+    removeOutboxMessages([frame.message.requestId]);
+  }
+  if (frame.type === 'error' && frame.requestId) {
+    markOutboxMessageFailed(frame.requestId, frame.code);
+    if (frame.code === 'chat_readonly') await invalidateResources('chats', 'invites');
+  }
+  await invalidateResources(...(INVALIDATED_RESOURCES[frame.type] ?? []));
+}
