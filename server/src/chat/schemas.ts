@@ -3,6 +3,8 @@ import { createTextSchema, idSchema, instantSchema } from '../http/schemas.ts';
 
 const MAX_MESSAGE_LENGTH = 2_000;
 const MAX_SEQUENCE = 2 ** 31 - 1;
+// Phones put these invisible marks around copied numbers and addresses, so they are removed instead of refused.
+const DIRECTION_MARK_PATTERN = /[\u202A-\u202E\u2066-\u2069]/g;
 
 export const chatSchema = z
   .object({
@@ -29,7 +31,10 @@ export const messageSchema = z
 export const messageInputSchema = z.object({
   requestId: idSchema,
   chatId: idSchema,
-  text: createTextSchema(1, MAX_MESSAGE_LENGTH),
+  text: z
+    .string()
+    .overwrite((text) => text.replace(DIRECTION_MARK_PATTERN, ''))
+    .pipe(createTextSchema(1, MAX_MESSAGE_LENGTH)),
 });
 
 const sequenceParameterSchema = z.coerce.number().int().min(0).max(MAX_SEQUENCE);

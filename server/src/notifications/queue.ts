@@ -8,10 +8,21 @@ export type Notification = { userId: string } & (
   | { type: 'event_cancelled' | 'event_rescheduled'; eventId: string }
 );
 
-/** Queues push and email delivery. Pass the transaction of the write that causes the notifications. */
+/**
+ * Queues push and email delivery. Pass the transaction of the write that causes the notifications.
+ * The daily lists get the later priority, so that a morning's worth of them never delays an invite or a message.
+ */
 export async function enqueueNotifications(db: Database, notifications: Notification[]): Promise<void> {
+  if (notifications.length === 0) return;
+  const jobs = notifications.map((payload) => ({
+    identifier: 'send_notification',
+    payload,
+    priority: payload.type === 'daily_suggestions' ? 1 : 0,
+  }));
   await db.query(
-    `SELECT graphile_worker.add_job('send_notification', payload) FROM json_array_elements($1) AS payload`,
-    [JSON.stringify(notifications)],
+    `SELECT FROM graphile_worker.add_jobs(ARRAY(
+       SELECT job FROM json_populate_recordset(NULL::graphile_worker.job_spec, $1) AS job
+     ))`,
+    [JSON.stringify(jobs)],
   );
 }

@@ -100,6 +100,15 @@ describe('chat.send', () => {
     expect(await socket.waitForMessages()).toMatchObject([{ text: 'Good game' }]);
   });
 
+  it('removes the direction marks around pasted text', async () => {
+    const { ana, chatId } = await createTestChat(server);
+    const socket = await connectSocket(server, ana);
+
+    socket.sendMessage(chatId, 'Gate code \u202d4 812\u202c');
+
+    expect(await socket.waitForMessages()).toMatchObject([{ text: 'Gate code 4 812' }]);
+  });
+
   it('accepts 2,000 characters outside the basic plane', async () => {
     const { ana, chatId } = await createTestChat(server);
     const socket = await connectSocket(server, ana);

@@ -139,6 +139,15 @@ it('pushes the daily list, which opens Today', async () => {
   expect(server.sentPushes).toMatchObject([{ title: 'Today’s partners are ready', path: '/' }]);
 });
 
+it('pushes an invite before a daily list that was queued earlier', async () => {
+  const { diego, inviteId } = await createChatWithPushToken('pending');
+  await enqueueNotifications(server.pool, [{ type: 'daily_suggestions', userId: diego.id }]);
+
+  await deliverNotification({ type: 'invite_received', userId: diego.id, inviteId });
+
+  expect(server.sentPushes.map(({ path }) => path)).toEqual(['/invites?tab=incoming', '/']);
+});
+
 it.each([
   ['event_cancelled', '“Americano” is cancelled'],
   ['event_rescheduled', '“Americano” has a new time'],
