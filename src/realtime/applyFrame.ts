@@ -1,5 +1,6 @@
 import { cacheLiveMessage } from '@/api/chats';
-import { invalidateResources } from '@/api/queryClient';
+import { INVITE_RESOURCES } from '@/api/invites';
+import { invalidateResources, queryClient } from '@/api/queryClient';
 import type { Resource } from '@/api/types';
 import { markOutboxMessageFailed, removeOutboxMessages } from '@/store/chatOutbox';
 
@@ -8,7 +9,7 @@ import type { ServerFrame } from './socketClient';
 const INVALIDATED_RESOURCES: Partial<Record<ServerFrame['type'], Resource[]>> = {
   'chat.message': ['invites'],
   'chat.readonly': ['chats', 'invites'],
-  'invite.updated': ['invites', 'chats', 'suggestions', 'partners', 'exclusions', 'results', 'history'],
+  'invite.updated': [...INVITE_RESOURCES, 'history'],
   'event.updated': ['events', 'portal'],
   'account.updated': ['me', 'portal', 'events', 'suggestions', 'partners', 'invites', 'results', 'history'],
   resync: ['chats', 'invites', 'results', 'events', 'portal', 'me'],
@@ -24,5 +25,7 @@ export async function applyFrame(frame: ServerFrame): Promise<void> {
     markOutboxMessageFailed(frame.requestId, frame.code);
     if (frame.code === 'chat_readonly') await invalidateResources('chats', 'invites');
   }
+  // Invalidation would reuse a first request that is still in flight, whose answer may predate the lost events.
+  if (frame.type === 'resync') await queryClient.cancelQueries({ queryKey: ['chats'] });
   await invalidateResources(...(INVALIDATED_RESOURCES[frame.type] ?? []));
 }
