@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Row, TextLink } from '@/components/ui';
+import { spacing } from '@/theme';
+
+import type { Checkout } from './useCheckout';
+
+/** Terms and Privacy, after Restore when there is a `checkout`. */
+export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElement {
+  const { t } = useTranslation('paywall');
+
+  function restoreWhenIdle(): void {
+    if (checkout && !checkout.isPurchasing && !checkout.isRestoring) checkout.restorePurchases();
+  }
+
+  return (
+    <Row justify="center" wrap style={styles.links}>
+      {checkout && <TextLink label={t(checkout.isRestoring ? 'restoring' : 'restore')} onPress={restoreWhenIdle} />}
+      <TextLink role="link" label={t('terms')} onPress={() => router.push('/legal/terms')} />
+      <TextLink role="link" label={t('privacy')} onPress={() => router.push('/legal/privacy')} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ links: { columnGap: spacing.lg, rowGap: 0, marginVertical: -spacing.sm } });
