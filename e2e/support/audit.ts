@@ -71,8 +71,8 @@ function findTextProblems() {
     });
   }
 
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]:not(input, textarea)')].filter((text) =>
-    text.checkVisibility({ opacityProperty: true }),
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"]:not(input, textarea)')].filter(
+    (text) => text.checkVisibility({ opacityProperty: true }) && !/ionicons/i.test(getComputedStyle(text).fontFamily),
   );
   return texts.flatMap((text) => {
     if (isClipped(text)) return [`clipped text: "${text.innerText}"`];

@@ -1,17 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { restoreQueryCache, startCachePersistence } from '@/api/cachePersistence';
-import { useFiltersStore } from '@/store/filters';
-import { useOfflineQueueStore } from '@/store/offlineQueue';
-import { usePreferencesStore } from '@/store/preferences';
-import { useSessionStore } from '@/store/session';
+import { persistedStores } from '@/store/persistedStores';
 
 async function restoreAppState(): Promise<void> {
-  await Promise.all(
-    [useSessionStore, usePreferencesStore, useOfflineQueueStore, useFiltersStore].map((store) =>
-      store.persist.rehydrate(),
-    ),
-  );
+  await Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
   // An unreadable cache is deleted by the persister, and the app starts with an empty one.
   await Promise.allSettled([restoreQueryCache()]);
 }

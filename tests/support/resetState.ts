@@ -1,19 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import type { StoreApi } from 'zustand';
 
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/i18n';
 import { useConnectivityStore } from '@/store/connectivity';
-import { useFiltersStore } from '@/store/filters';
-import { useOfflineQueueStore } from '@/store/offlineQueue';
-import { usePreferencesStore } from '@/store/preferences';
-import { useSessionStore } from '@/store/session';
+import { persistedStores } from '@/store/persistedStores';
 import { hideToast } from '@/store/toast';
 
 import { useFakeSettings } from '../../dev/fakes/settings';
 import { DEFAULT_DEVICE, device } from './device';
 import { resetMockApi } from './mockApi';
+
+const stores = [...persistedStores, useConnectivityStore, useFakeSettings] as StoreApi<object>[];
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
@@ -25,12 +25,7 @@ queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.
 beforeEach(async () => {
   resetMockApi();
   Object.assign(device, DEFAULT_DEVICE);
-  useSessionStore.setState(useSessionStore.getInitialState());
-  usePreferencesStore.setState(usePreferencesStore.getInitialState());
-  useOfflineQueueStore.setState(useOfflineQueueStore.getInitialState());
-  useFiltersStore.setState(useFiltersStore.getInitialState());
-  useConnectivityStore.setState(useConnectivityStore.getInitialState());
-  useFakeSettings.setState(useFakeSettings.getInitialState());
+  stores.forEach((store) => store.setState(store.getInitialState()));
   hideToast();
   await i18n.changeLanguage('en');
   await AsyncStorage.clear();
