@@ -1,33 +1,37 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { ActionSheet, ConfirmSheet, Sheet, showToast, Text } from '@/components/ui';
+import { ActionSheet, Button, Sheet, showToast, Text } from '@/components/ui';
 
 import { renderScreen } from '../support';
 
-function MenuWithConfirmation() {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'confirmation' | null>('menu');
-  const closeSheet = () => setOpenSheet(null);
+function Menu({ onShare }: { onShare: () => void }) {
+  const [isVisible, setIsVisible] = useState(true);
+  const actions = [{ label: 'Share', icon: 'share', onPress: onShare }] as const;
+  return <ActionSheet isVisible={isVisible} onClose={() => setIsVisible(false)} title="Match" actions={actions} />;
+}
+
+function ConsecutiveSheets() {
+  const [isFirstOpen, setIsFirstOpen] = useState(true);
   return (
     <>
-      <ConfirmSheet
-        isVisible={openSheet === 'confirmation'}
-        onClose={closeSheet}
-        title="Block Marta?"
-        message="She will not be told."
-        confirmLabel="Confirm"
-        onConfirm={closeSheet}
-      />
-      <ActionSheet
-        isVisible={openSheet === 'menu'}
-        onClose={closeSheet}
-        title="Marta"
-        actions={[{ label: 'Block', icon: 'ban', onPress: () => setOpenSheet('confirmation') }]}
-      />
+      <Sheet isVisible={!isFirstOpen} onClose={jest.fn()} title="Block Marta?" />
+      <Sheet isVisible={isFirstOpen} onClose={jest.fn()} title="Marta">
+        <Button label="Block" onPress={() => setIsFirstOpen(false)} />
+      </Sheet>
     </>
   );
 }
+
+it('runs a menu action only after its modal has gone', async () => {
+  const onShare = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
+  renderScreen(<Menu onShare={onShare} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+  await waitFor(() => expect(onShare).toHaveReturnedWith(0));
+});
 
 it('closes a sheet on Android back', () => {
   const onClose = jest.fn();
@@ -39,7 +43,7 @@ it('closes a sheet on Android back', () => {
 });
 
 it('presents no second modal while the first is exiting', () => {
-  renderScreen(<MenuWithConfirmation />);
+  renderScreen(<ConsecutiveSheets />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Block' }));
 
@@ -47,7 +51,7 @@ it('presents no second modal while the first is exiting', () => {
 });
 
 it('opens the second sheet once the first has exited', async () => {
-  renderScreen(<MenuWithConfirmation />);
+  renderScreen(<ConsecutiveSheets />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Block' }));
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from './Icon';
@@ -21,15 +21,25 @@ type ActionSheetProps = {
   actions: readonly SheetAction[];
 };
 
-/** A menu. Choosing an action calls `onClose` and then the action's `onPress`. */
+/**
+ * A menu. The chosen action runs after the sheet has closed, because iOS would dismiss a system dialog,
+ * such as the share sheet, together with the modal that presented it.
+ */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+  const selectedAction = useRef<SheetAction>(null);
+
   function selectAction(action: SheetAction): void {
+    selectedAction.current = action;
     sheetProps.onClose();
-    action.onPress();
+  }
+
+  function runSelectedAction(): void {
+    selectedAction.current?.onPress();
+    selectedAction.current = null;
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onClosed={runSelectedAction}>
       <View>
         {actions.map((action) => (
           <ListRow

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +17,8 @@ const DISMISS_VELOCITY = 800;
 export type SheetProps = {
   isVisible: boolean;
   onClose: () => void;
+  /** Called once the sheet has left the screen. */
+  onClosed?: () => void;
   title: string;
   subtitle?: string;
   /** Stays below the scrolling content and above the keyboard. */
@@ -24,7 +26,15 @@ export type SheetProps = {
   children?: ReactNode;
 };
 
-export function SheetPanel({ isVisible, onClose, title, subtitle, footer, children }: SheetProps): ReactElement {
+export function SheetPanel({
+  isVisible,
+  onClose,
+  onClosed,
+  title,
+  subtitle,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const openProgress = useAnimatedNumber(isVisible ? 1 : 0, motion.transitionMs);
@@ -33,6 +43,9 @@ export function SheetPanel({ isVisible, onClose, title, subtitle, footer, childr
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - openProgress.get()) * height + dragOffset.get() }],
   }));
+
+  const reportClosed = useEffectEvent(() => onClosed?.());
+  useEffect(() => () => reportClosed(), []);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.sm)
