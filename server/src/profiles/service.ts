@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import { getClubs } from '../clubs/queries.ts';
 import { type Database, runTransaction } from '../db/pool.ts';
 import { createInvalidFieldError } from '../http/errors.ts';
+import { cancelWomenOnlyConflicts } from '../invites/cancellation.ts';
 import { regenerateSuggestions } from '../matching/suggestionLists.ts';
 import {
   findProfile,
@@ -44,6 +45,7 @@ export async function saveProfile(pool: Pool, userId: string, input: ProfileInpu
     const stored = await findProfile(client, userId);
     await upsertProfile(client, userId, { ...input, clubIds, ...mergeGenderFields(input, stored) }, now);
     await updatePosition(client, userId, mergeHomePosition(input, stored));
+    await cancelWomenOnlyConflicts(client, userId, now);
   });
   await regenerateSuggestions(pool, userId, now);
 }
