@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCancelEvent, useClubEvents, type ClubEvent, type EventPeriod } from '@/api/events';
+import { invalidateResources } from '@/api/queryClient';
+import { Chip, ChipRow, EmptyState, PagedList, SkeletonCards } from '@/components/ui';
+
+import { AdminEventCard } from './AdminEventCard';
+import { DestructiveSheet } from './DestructiveSheet';
+import { useSheetTarget, type SheetVisibility } from './useSheetTarget';
+
+const PERIODS: EventPeriod[] = ['upcoming', 'past'];
+
+function CancelEventSheet({ event, ...sheetProps }: { event: ClubEvent } & SheetVisibility): ReactElement {
+  const { t } = useTranslation('portal');
+  const { title, signupCount: count } = event;
+
+  return (
+    <DestructiveSheet
+      {...sheetProps}
+      mutation={useCancelEvent()}
+      targetId={event.id}
+      title={t('cancelEvent.title')}
+      message={count > 0 ? t('cancelEvent.message', { title, count }) : t('cancelEvent.emptyMessage', { title })}
+      confirmLabel={t('cancelEvent.confirm')}
+      cancelLabel={t('cancelEvent.keep')}
+      successMessage={t('cancelEvent.done')}
+    />
+  );
+}
+
+type EventsTabProps = { header: ReactNode; onShowSignups: (eventId: string) => void };
+
+export function EventsTab({ header, onShowSignups }: EventsTabProps): ReactElement {
+  const { t } = useTranslation('portal');
+  const [period, setPeriod] = useState<EventPeriod>('upcoming');
+  const query = useClubEvents(period);
+  const cancellation = useSheetTarget<ClubEvent>();
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={query.data ?? []}
+        getKey={(event) => event.id}
+        renderItem={(event) => (
+          <AdminEventCard
+            event={event}
+            onShowSignups={() => onShowSignups(event.id)}
+            onCancel={() => cancellation.open(event)}
+          />
+        )}
+        onRefresh={() => invalidateResources('events', 'portal')}
+        header={
+          <>
+            {header}
+            <ChipRow>
+              {PERIODS.map((value) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={t(`events.${value}.label`)}
+                  isSelected={value === period}
+                  onPress={() => setPeriod(value)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        }
+        skeleton={<SkeletonCards />}
+        empty={
+          <EmptyState
+            icon="trophy"
+            tone="club"
+            title={t(`events.${period}.empty`)}
+            message={t(`events.${period}.emptyHint`)}
+          />
+        }
+      />
+      {cancellation.target && <CancelEventSheet event={cancellation.target} {...cancellation.sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLeaveClub, useMemberships, type Membership } from '@/api/memberships';
+import { ErrorNotice, ListRow, RowGroup, SectionLabel, TextLink } from '@/components/ui';
+
+import { DestructiveSheet } from './DestructiveSheet';
+import { MembershipCodeSheet } from './MembershipCodeSheet';
+import { PortalRow } from './PortalRow';
+import { useJoinDate } from './useJoinDate';
+import { useSheetTarget, type SheetVisibility } from './useSheetTarget';
+
+function MembershipRow({ membership, onLeave }: { membership: Membership; onLeave: () => void }): ReactElement {
+  const { t } = useTranslation('portal');
+  const { club, premiumGranted, joinedAt } = membership;
+  const date = useJoinDate(joinedAt);
+
+  return (
+    <ListRow
+      icon={premiumGranted ? 'star' : 'people'}
+      tone={premiumGranted ? 'premium' : 'club'}
+      title={club.name}
+      subtitle={premiumGranted ? t('memberships.premium') : t('memberships.since', { date })}
+      trailing={
+        <TextLink
+          label={t('leave.action')}
+          aria-label={t('leave.label', { club: club.name })}
+          color="danger"
+          onPress={onLeave}
+        />
+      }
+    />
+  );
+}
+
+function LeaveClubSheet({ membership, ...sheetProps }: { membership: Membership } & SheetVisibility): ReactElement {
+  const { t } = useTranslation('portal');
+  const club = membership.club.name;
+
+  return (
+    <DestructiveSheet
+      {...sheetProps}
+      mutation={useLeaveClub()}
+      targetId={membership.club.id}
+      title={t('leave.title', { club })}
+      message={t(membership.premiumGranted ? 'leave.premiumMessage' : 'leave.message')}
+      confirmLabel={t('leave.confirm')}
+      successMessage={t('leave.done', { club })}
+    />
+  );
+}
+
+/** Profile's block of club memberships, with the player's invite code and the way into the club portal. */
+export function MembershipsSection(): ReactElement {
+  const { t } = useTranslation('portal');
+  const query = useMemberships();
+  const leaving = useSheetTarget<Membership>();
+  const [isCodeVisible, setIsCodeVisible] = useState(false);
+
+  return (
+    <>
+      <SectionLabel label={t('memberships.title')} />
+      {!query.data && <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />}
+      <RowGroup>
+        {query.data?.memberships.map((membership) => (
+          <MembershipRow key={membership.club.id} membership={membership} onLeave={() => leaving.open(membership)} />
+        ))}
+        <ListRow
+          icon="key"
+          tone="club"
+          title={t('code.title')}
+          subtitle={t('code.hint')}
+          onPress={() => setIsCodeVisible(true)}
+        />
+        <PortalRow />
+      </RowGroup>
+      <MembershipCodeSheet query={query} isVisible={isCodeVisible} onClose={() => setIsCodeVisible(false)} />
+      {leaving.target && <LeaveClubSheet membership={leaving.target} {...leaving.sheetProps} />}
+    </>
+  );
+}
