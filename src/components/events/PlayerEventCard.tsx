@@ -56,7 +56,7 @@ function SignUpButton({ event }: { event: PlayerEvent }): ReactElement {
 function SignedUpActions({ event, onWithdraw }: PlayerEventCardProps): ReactElement {
   const { t } = useTranslation('events');
   const addToCalendar = useAddToCalendar();
-  const { title, club } = event;
+  const { title, start, end, club } = event;
   const location = `${club.name}, ${club.city}`;
 
   return (
@@ -67,15 +67,7 @@ function SignedUpActions({ event, onWithdraw }: PlayerEventCardProps): ReactElem
         icon="calendar-outline"
         label={t('addToCalendar')}
         aria-label={t('actionLabel', { action: t('addToCalendar'), title })}
-        onPress={() =>
-          addToCalendar({
-            title,
-            location,
-            start: new Date(event.start),
-            end: new Date(event.end),
-            timeZone: club.timeZone,
-          })
-        }
+        onPress={() => addToCalendar({ title, location, start, end, timeZone: club.timeZone })}
       />
       <Button
         size="sm"
