@@ -20,6 +20,7 @@ import type { Resource, Schemas } from './types';
 export type Invite = Schemas['Invite'];
 export type InviteDirection = Invite['direction'];
 type InvitePage = Schemas['InvitePage'];
+type InviteOptions = Schemas['InviteOptions'];
 type InviteBody = Omit<Schemas['NewInvite'], 'requestId'>;
 
 interface QueuedInviteSummary {
@@ -80,11 +81,23 @@ export function useInviteSummary(): UseQueryResult<Schemas['InviteSummary']> {
   return useQuery({ queryKey: ['invites', 'summary'], queryFn: fetchInviteSummary });
 }
 
-export function useInviteOptions(partnerId: string): UseQueryResult<Schemas['InviteOptions']> {
-  return useQuery({
+function createOptionsQuery(partnerId: string): { queryKey: string[]; queryFn: () => Promise<InviteOptions> } {
+  return {
     queryKey: ['invites', 'options', partnerId],
-    queryFn: async () => (await apiClient.get<Schemas['InviteOptions']>(`/partners/${partnerId}/invite-options`)).data,
-  });
+    queryFn: async () => (await apiClient.get<InviteOptions>(`/partners/${partnerId}/invite-options`)).data,
+  };
+}
+
+export function useInviteOptions(partnerId: string): UseQueryResult<InviteOptions> {
+  return useQuery(createOptionsQuery(partnerId));
+}
+
+/** Caches each partner's options once a day, one request at a time, so that an invite can be queued offline. */
+export async function prefetchInviteOptions(partnerIds: string[]): Promise<void> {
+  for (const query of partnerIds.map(createOptionsQuery)) {
+    const updatedAt = queryClient.getQueryState(query.queryKey)?.dataUpdatedAt ?? 0;
+    if (!moment().isSame(updatedAt, 'day')) await queryClient.prefetchQuery(query);
+  }
 }
 
 /** Today's free invites, less those in the offline queue. Null for a premium user, and until the count is known. */
