@@ -28,7 +28,12 @@ export function PausedCard(): ReactElement | null {
         </Stack>
       </Row>
       <ErrorNotice error={setPause.error} />
-      <Button icon="play" label={t('pause.resume')} isLoading={setPause.isPending} onPress={() => setPause.mutate(null)} />
+      <Button
+        icon="play"
+        label={t('pause.resume')}
+        isLoading={setPause.isPending}
+        onPress={() => setPause.mutate(null)}
+      />
     </Card>
   );
 }
