@@ -1,4 +1,0 @@
-import type { Command } from 'commander';
-import type { CommandContext } from '../operator/commandContext.ts';
-
-export function addOperatorCommands(_program: Command, _context: CommandContext): void {}
