@@ -5,7 +5,8 @@ import { invalidateResources } from './queryClient';
 import { removeCachedSuggestion } from './suggestions';
 import type { Schemas } from './types';
 
-export type PartnerCard = Schemas['PartnerCard'];
+/** The fields that a suggestion and a partner's detail share. */
+export type PartnerCard = Omit<Schemas['Suggestion'], 'rank' | 'isPriority'>;
 export type PartnerDetail = Schemas['PartnerDetail'];
 
 export function usePartner(partnerId: string): UseQueryResult<PartnerDetail> {

@@ -11,6 +11,7 @@ import { SuggestionCard } from '@/components/today/SuggestionCard';
 import { SuggestionsFooter } from '@/components/today/SuggestionsFooter';
 import { SuggestionsHeading } from '@/components/today/SuggestionsHeading';
 import { TodayHeader } from '@/components/today/TodayHeader';
+import { TodayHero } from '@/components/today/TodayHero';
 import { PagedList, RiseIn, Screen, SkeletonCards, Stack } from '@/components/ui';
 
 function refreshToday(): Promise<void> {
@@ -26,6 +27,7 @@ export default function TodayScreen(): ReactElement {
   if (me?.profile?.pause) {
     return (
       <Screen header={header} onRefresh={refreshToday}>
+        <TodayHero />
         <Shortcuts />
         <PausedCard />
       </Screen>
@@ -44,6 +46,7 @@ export default function TodayScreen(): ReactElement {
         )}
         header={
           <>
+            <TodayHero />
             <Shortcuts />
             <Stack gap="xs">
               <SuggestionsHeading />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { PartnerCard, PartnerDetail } from '@/api/partners';
 import {
@@ -15,6 +16,10 @@ import {
 } from '@/components/ui';
 import { maxFontScales } from '@/theme';
 
+// Past these two limits, a name would break inside a word between the avatar and the ring.
+const MIN_WIDTH_WITH_AVATAR = 360;
+const MAX_LARGE_NAME_LENGTH = 9;
+
 type PartnerHeaderProps = {
   card: PartnerCard;
   reputation: PartnerDetail['reputation'] | undefined;
@@ -24,6 +29,8 @@ type PartnerHeaderProps = {
 export function PartnerHeader({ card: { partner, score }, reputation, onOpenMenu }: PartnerHeaderProps): ReactElement {
   const { t } = useTranslation('partners');
   const { getLevelLabel, getPlayLabel } = usePlayerLabels();
+  const { width } = useWindowDimensions();
+  const nameVariant = partner.firstName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
   const isVerified = reputation !== undefined && reputation.matchCount > 0;
 
   return (
@@ -31,9 +38,9 @@ export function PartnerHeader({ card: { partner, score }, reputation, onOpenMenu
       trailing={<IconButton variant="onPrimary" icon="ellipsis-horizontal" label={t('menu')} onPress={onOpenMenu} />}
     >
       <Row gap="md">
-        <Avatar size="lg" id={partner.id} name={partner.firstName} />
+        {width >= MIN_WIDTH_WITH_AVATAR && <Avatar size="lg" id={partner.id} name={partner.firstName} />}
         <Stack flex gap="xxs">
-          <Text role="heading" variant="title" color="onPrimary" maxFontSizeMultiplier={maxFontScales.fixed}>
+          <Text role="heading" variant={nameVariant} color="onPrimary" maxFontSizeMultiplier={maxFontScales.fixed}>
             {partner.firstName}
           </Text>
           <Text variant="caption" color="onPrimarySecondary">

@@ -2,8 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import type { PartnerCard, PartnerDetail } from '@/api/partners';
 import { invalidateResources } from '@/api/queryClient';
+import { removeCachedSuggestion } from '@/api/suggestions';
+import { InviteSheet } from '@/components/invites/InviteSheet';
 import { ScoringLink } from '@/components/resolution/ScoringLink';
-import { Card, Screen } from '@/components/ui';
+import { SafetySheet } from '@/components/safety/SafetySheet';
+import { Card, navigateBack, Screen } from '@/components/ui';
 
 import { FactorBreakdown } from './FactorBreakdown';
 import { PartnerActions } from './PartnerActions';
@@ -25,7 +28,13 @@ export function PartnerProfile({ card, detail, startsWithInvite }: PartnerProfil
   const [openSheet, setOpenSheet] = useState<'invite' | 'menu' | null>(startsWithInvite ? 'invite' : null);
   const inviteState = useInviteState(card);
   const canInvite = detail?.canInvite ?? true;
-  const ratings = detail?.reputation?.ratings;
+  const ratings = detail?.reputation.ratings;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function leaveBlockedPartner(): void {
+    navigateBack();
+    removeCachedSuggestion(card.partner.id);
+  }
 
   return (
     <Screen
@@ -48,6 +57,13 @@ export function PartnerProfile({ card, detail, startsWithInvite }: PartnerProfil
       <SharedClubs clubs={card.sharedClubs} />
       {ratings && <PartnerRatings ratings={ratings} />}
       <ScoringLink />
+      {canInvite && <InviteSheet partner={card.partner} isVisible={openSheet === 'invite'} onClose={closeSheet} />}
+      <SafetySheet
+        player={card.partner}
+        isVisible={openSheet === 'menu'}
+        onClose={closeSheet}
+        onBlocked={leaveBlockedPartner}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { inviteRequests } from '@/api/invites';
 import type { PartnerCard } from '@/api/partners';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/theme';
@@ -13,7 +14,10 @@ export const INVITE_STATE_APPEARANCES: Record<InviteState, { icon: IconName; ton
 };
 
 /** The state of the open or queued invite between the viewer and a partner, or `null` without one. */
-export function useInviteState({ openInvite }: PartnerCard): InviteState | null {
-  if (!openInvite) return null;
-  return openInvite.status === 'accepted' ? 'accepted' : openInvite.direction;
+export function useInviteState({ partner, openInvite }: PartnerCard): InviteState | null {
+  const requests = inviteRequests.useRequests().filter(({ body }) => body.toId === partner.id);
+
+  if (requests.some(({ refusal }) => !refusal)) return 'queued';
+  if (openInvite) return openInvite.status === 'accepted' ? 'accepted' : openInvite.direction;
+  return requests.length > 0 ? 'refused' : null;
 }

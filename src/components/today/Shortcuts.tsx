@@ -1,49 +1,28 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Badge, IconTile, Row, Text, Touchable } from '@/components/ui';
-import { maxFontScales, spacing } from '@/theme';
+import { inviteRequests, useInviteSummary } from '@/api/invites';
+import { Row } from '@/components/ui';
 
-const SHORTCUTS = [
-  { name: 'invites', icon: 'paper-plane', tone: 'primary' },
-  { name: 'events', icon: 'trophy', tone: 'club' },
-  { name: 'history', icon: 'stats-chart', tone: 'premium' },
-  { name: 'resolution', icon: 'help-buoy', tone: 'danger' },
-] as const;
+import { Shortcut } from './Shortcut';
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation('today');
-  const inviteBadgeCount = 0;
+  const { waitingInviteCount = 0, unreadMessageCount = 0 } = useInviteSummary().data ?? {};
+  const refusedCount = inviteRequests.useRequests().filter(({ refusal }) => refusal).length;
 
   return (
     <Row gap="xxs" align="flex-start">
-      {SHORTCUTS.map(({ name, icon, tone }) => {
-        const label = t(`shortcuts.${name}`);
-        const count = name === 'invites' ? inviteBadgeCount : 0;
-        return (
-          <Touchable
-            key={name}
-            aria-label={count > 0 ? t('shortcuts.withBadge', { label, count }) : label}
-            onPress={() => router.push(`/${name}`)}
-            style={styles.shortcut}
-          >
-            <View>
-              <IconTile size="lg" icon={icon} tone={tone} />
-              <Badge count={count} style={styles.badge} />
-            </View>
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={maxFontScales.fixed}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      <Shortcut
+        label={t('shortcuts.invites')}
+        icon="paper-plane"
+        tone="primary"
+        href={refusedCount > 0 && waitingInviteCount === 0 ? '/invites?tab=outgoing' : '/invites'}
+        badgeCount={waitingInviteCount + unreadMessageCount + refusedCount}
+      />
+      <Shortcut label={t('shortcuts.events')} icon="trophy" tone="club" href="/events" />
+      <Shortcut label={t('shortcuts.history')} icon="stats-chart" tone="premium" href="/history" />
+      <Shortcut label={t('shortcuts.resolution')} icon="help-buoy" tone="danger" href="/resolution" />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
-});

@@ -42,7 +42,7 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
         <Avatar id={partner.id} name={partner.firstName} />
         <Stack flex gap="xxs">
           <Row wrap gap="xs">
-            <Text variant="subheading" style={styles.name}>
+            <Text variant="subheading" numberOfLines={1} style={styles.name}>
               {partner.firstName}
             </Text>
             <Tag label={getLevelLabel(partner.level)} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@/components/ui';
 
+import { InviteAllowanceTag } from './InviteAllowanceTag';
+
 export function SuggestionsHeading(): ReactElement {
   const { t } = useTranslation('today');
 
@@ -13,6 +15,7 @@ export function SuggestionsHeading(): ReactElement {
           {t('title')}
         </Text>
       </Stack>
+      <InviteAllowanceTag />
     </Row>
   );
 }
