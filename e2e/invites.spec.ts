@@ -1,0 +1,52 @@
+import { expect, test } from './support';
+import { postInvite, pressInvite } from './support/invites';
+
+test('19:30 at a Spanish club is 19:30 there when chosen on a phone set to Dubai', async ({ town, openApp }) => {
+  const marta = await town.createPlayer({ displayName: 'Marta' });
+  const page = await openApp(await town.createPlayer(), '/', { device: { timezoneId: 'Asia/Dubai' } });
+
+  await pressInvite(page, 'Marta');
+  await page.getByRole('radio', { name: '19:30' }).click();
+  await page.getByRole('button', { name: /^Send invite/ }).click();
+
+  const martaPage = await openApp(marta, '/invites');
+  await expect(martaPage.getByTestId('invite-card').getByText(/· 19:30$/)).toBeVisible();
+});
+
+test('an invite whose response was lost is created and counted once', async ({ town, openApp, sql }) => {
+  await town.createPlayer({ displayName: 'Marta' });
+  const page = await openApp(await town.createPlayer());
+  await pressInvite(page, 'Marta');
+  await page.route(
+    ({ pathname }) => pathname === '/invites',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  await page.getByRole('button', { name: /^Send invite/ }).click();
+  await expect(page.getByText(/^Invite queued/)).toBeVisible();
+  await page.goto('/invites?tab=outgoing');
+
+  await expect(page.getByTestId('invite-card')).toHaveCount(1);
+  await expect(page.getByTestId('queued-invite-card')).toBeHidden();
+  expect(await sql('SELECT count FROM invite_counters')).toEqual([{ count: 1 }]);
+});
+
+test('cancelling an accepted match reaches the partner', async ({ town, openApp }) => {
+  const [ana, marta] = [await town.createPlayer(), await town.createPlayer({ displayName: 'Marta' })];
+  await postInvite(marta, ana);
+  const martaPage = await openApp(marta, '/invites?tab=outgoing');
+  const page = await openApp(ana, '/invites');
+  await page.getByRole('button', { name: 'Accept Marta’s invite' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(martaPage.getByTestId('invite-card')).toContainText('Accepted');
+
+  await page.getByRole('button', { name: 'More options for Marta' }).click();
+  await page.getByRole('button', { name: 'Cancel match' }).click();
+  await page.getByRole('dialog', { name: 'Cancel this match?' }).getByRole('button', { name: 'Cancel match' }).click();
+
+  await expect(martaPage.getByTestId('invite-card')).toContainText('Cancelled');
+});
