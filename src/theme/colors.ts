@@ -5,6 +5,8 @@ export const colors = {
   track: '#E4DFD2',
   border: '#E7E1D4',
   borderStrong: '#D3CCBB',
+  /** Separates a tint from the background, which is about as light. */
+  tintBorder: 'rgba(21, 33, 28, 0.07)',
   scrim: 'rgba(12, 26, 22, 0.55)',
   transparent: 'transparent',
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, tones, type Tone } from '@/theme';
+import { borderWidths, colors, radii, sizes, tones, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,5 +37,11 @@ export function IconTile({ icon, text, tone = 'primary', size = 'md' }: IconTile
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.tintBorder,
+  },
 });

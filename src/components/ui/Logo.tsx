@@ -6,7 +6,7 @@ import { colors } from '@/theme';
 import { Row } from './Row';
 import { Text } from './Text';
 
-/** The mark and the wordmark, for a green surface. assets/images/mark.svg has the same geometry. */
+/** The mark and the wordmark, for a green surface. It is assets/images/mark.svg without the seams, which blur at this size. */
 export function Logo(): ReactElement {
   return (
     <Row accessible role="img" aria-label="Dupla">

@@ -37,6 +37,7 @@ export function SheetPanel({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const safeAreaPadding = { paddingBottom: insets.bottom + spacing.lg };
   const openProgress = useAnimatedNumber(isVisible ? 1 : 0, motion.transitionMs);
   const dragOffset = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
@@ -65,10 +66,7 @@ export function SheetPanel({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.positioner, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom + spacing.xs }, panelStyle]}
-        >
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
@@ -78,11 +76,11 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && safeAreaPadding]}
           >
             {children}
           </ScrollView>
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && <View style={[styles.footer, safeAreaPadding]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -102,5 +100,5 @@ const styles = StyleSheet.create({
   },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones, type Tone } from '@/theme';
+import { borderWidths, colors, radii, spacing, tones, type Tone } from '@/theme';
 
 import { Text } from './Text';
 
@@ -30,5 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.md,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.tintBorder,
   },
 });
