@@ -16,11 +16,13 @@ export interface WorkerOptions {
   textScale: number;
 }
 
+export type OpenApp = (player: Player | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
+
 interface Fixtures {
   cleanDatabase: void;
   town: Town;
   signIn: (email?: string) => Promise<Player>;
-  openApp: (player: Player | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
+  openApp: OpenApp;
   sql: <Row extends object = Record<string, unknown>>(text: string, values?: unknown[]) => Promise<Row[]>;
   runOperator: Backend['runOperator'];
   /** Starts the job worker for the rest of the test. Emails and push messages need it. */

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useIsSignedIn } from '@/store/session';
+import { useSessionStore } from '@/store/session';
 
 import { apiClient } from './client';
 import { invalidateResources, queryClient } from './queryClient';
@@ -25,7 +25,9 @@ const meQuery = queryOptions({
 
 /** The signed-in account. The root layout loads it before any (onboarding) or (main) screen renders. */
 export function useMe(): UseQueryResult<Me> {
-  return useQuery({ ...meQuery, enabled: useIsSignedIn() });
+  // A new token empties the cache, and rendering again is what attaches this observer to the new query.
+  const token = useSessionStore((session) => session.token);
+  return useQuery({ ...meQuery, enabled: token !== null });
 }
 
 export function getCachedMe(): Me | undefined {

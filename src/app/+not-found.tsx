@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CenteredScreen } from '@/components/app/CenteredScreen';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, navigateToStart } from '@/components/ui';
 
 export default function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -12,7 +11,7 @@ export default function NotFoundScreen(): ReactElement {
       <EmptyState
         title={t('notFound.title')}
         message={t('notFound.message')}
-        action={{ label: t('notFound.action'), onPress: () => router.replace('/') }}
+        action={{ label: t('notFound.action'), onPress: navigateToStart }}
       />
     </CenteredScreen>
   );

@@ -22,6 +22,12 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `dupla://${path}`,
+  getLinkingURL: () => null,
+  addEventListener: () => ({ remove: () => undefined }),
+}));
 jest.mock('expo-localization', () => {
   const { device } = jest.requireActual('./device');
   return {

@@ -62,7 +62,7 @@ export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
-export { navigateBack } from './navigation';
+export { navigateBack, navigateToStart } from './navigation';
 export { showToast } from '@/store/toast';
 export type { SheetAction } from './ActionSheet';
 export type { ButtonAction } from './Button';
