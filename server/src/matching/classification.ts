@@ -1,6 +1,6 @@
 import { compareIds, insertBounded } from './boundedList.ts';
 import { getExclusionCode, getVisibility } from './eligibility.ts';
-import { RESOLUTION_CODES, type ResolutionCode } from './exclusionSchemas.ts';
+import { createRecordByCode, type ResolutionCode } from './exclusionSchemas.ts';
 import { calculateFactorValues } from './factors.ts';
 import { calculateDistanceKm } from './geography.ts';
 import { getDisplayDistanceKm, type Player, type Viewer } from './player.ts';
@@ -20,10 +20,6 @@ export interface Classification {
 export interface ListKey {
   distanceKm: number;
   id: string;
-}
-
-export function createRecordByCode<Value>(getValue: (code: ResolutionCode) => Value): Record<ResolutionCode, Value> {
-  return Object.fromEntries(RESOLUTION_CODES.map((code) => [code, getValue(code)])) as Record<ResolutionCode, Value>;
 }
 
 /** Sorts every player within `RESOLUTION_RADIUS_KM` who is not hidden from `viewer` into eligible or excluded. */

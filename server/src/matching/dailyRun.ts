@@ -1,62 +1,71 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Pool } from 'pg';
 import { runTransaction } from '../db/pool.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';
 import { MAX_DISTANCE_KM } from '../profiles/attributes.ts';
+import { createCandidateIndex } from './candidateIndex.ts';
 import { findPlayersInBox } from './candidateQueries.ts';
-import {
-  findDueRegions,
-  findDueViewers,
-  findPushRecipientIds,
-  findTimeZones,
-  type DueViewerRow,
-  type RunScope,
-} from './dailyRunQueries.ts';
+import { findDueRegions, findDueViewers, findTimeZones, type DueViewer, type RunScope } from './dailyRunQueries.ts';
 import { expandBox, type BoundingBox } from './geography.ts';
 import { getListDate, isAfterDailyRunHour } from './listDate.ts';
 import type { Player } from './player.ts';
 import { toRelations } from './playerRows.ts';
-import { createPrunedSelector } from './prunedRanking.ts';
+import { createPrunedSelector, type Selector } from './prunedRanking.ts';
 import { advanceLists, replaceLists, type StoredList } from './queries.ts';
 import { getCandidateIds } from './ranking.ts';
 
 const BATCH_SIZE = 1_000;
 
-function* generateBatches(players: readonly Player[], dueViewers: DueViewerRow[]): Generator<StoredList[]> {
-  const dueViewersById = new Map(dueViewers.map((viewer) => [viewer.id, viewer]));
-  const selectTop = createPrunedSelector(players);
-  let batch: StoredList[] = [];
+interface DailyList extends StoredList {
+  acceptsPush: boolean;
+}
+
+async function rankBatch(
+  players: readonly Player[],
+  dueViewers: ReadonlyMap<string, DueViewer>,
+  selectTop: Selector,
+): Promise<DailyList[]> {
+  const lists: DailyList[] = [];
   for (const player of players) {
-    const dueViewer = dueViewersById.get(player.id);
-    if (!dueViewer) continue;
-    const viewer = { ...player, maxDistanceKm: dueViewer.maxDistanceKm, relations: toRelations(dueViewer.relations) };
-    batch.push({ userId: viewer.id, date: dueViewer.date, partnerIds: getCandidateIds(selectTop(viewer)) });
-    if (batch.length === BATCH_SIZE) {
-      yield batch;
-      batch = [];
-    }
+    const { date, acceptsPush, maxDistanceKm, relations } = dueViewers.get(player.id) as DueViewer;
+    const top = selectTop({ maxDistanceKm, relations: toRelations(relations), ...player });
+    lists.push({ userId: player.id, date, acceptsPush, partnerIds: getCandidateIds(top) });
+    // Lets the write of the previous batch and the worker's other jobs proceed.
+    await setImmediate();
   }
-  if (batch.length > 0) yield batch;
+  return lists;
 }
 
 /** A list and its notification commit together, and only the first write for a date notifies. */
-async function writeBatch(pool: Pool, scope: RunScope, lists: StoredList[]): Promise<void> {
+async function writeBatch(pool: Pool, scope: RunScope, lists: readonly DailyList[]): Promise<void> {
+  if (lists.length === 0) return;
   await runTransaction(pool, async (client) => {
-    const recipientIds = await findPushRecipientIds(client, await advanceLists(client, lists));
-    await enqueueNotifications(
-      client,
-      recipientIds.map((userId) => ({ type: 'daily_suggestions', userId })),
-    );
+    const advancedIds = await advanceLists(client, lists);
+    const notifications = lists
+      .filter(({ userId, acceptsPush, partnerIds }) => advancedIds.has(userId) && acceptsPush && partnerIds.length > 0)
+      .map(({ userId }) => ({ type: 'daily_suggestions' as const, userId }));
+    await enqueueNotifications(client, notifications);
     if (scope.isForced) await replaceLists(client, lists);
   });
 }
 
 async function runRegion(pool: Pool, scope: RunScope, region: BoundingBox): Promise<number> {
-  const [dueViewers, players] = await Promise.all([
+  const [dueViewers, candidates] = await Promise.all([
     findDueViewers(pool, scope, region),
     findPlayersInBox(pool, expandBox(region, MAX_DISTANCE_KM), scope.now),
   ]);
-  for (const batch of generateBatches(players, dueViewers)) await writeBatch(pool, scope, batch);
-  return dueViewers.length;
+  const candidateIndex = createCandidateIndex(candidates);
+  const selectTop = createPrunedSelector(candidateIndex);
+  // In tile order, consecutive viewers read the same candidates, which then stay in the CPU cache.
+  const duePlayers = candidateIndex.tiles.flatMap(({ members }) => members.filter(({ id }) => dueViewers.has(id)));
+
+  let lists: DailyList[] = [];
+  for (let index = 0; index < duePlayers.length; index += BATCH_SIZE) {
+    const batch = duePlayers.slice(index, index + BATCH_SIZE);
+    [, lists] = await Promise.all([writeBatch(pool, scope, lists), rankBatch(batch, dueViewers, selectTop)]);
+  }
+  await writeBatch(pool, scope, lists);
+  return duePlayers.length;
 }
 
 /**

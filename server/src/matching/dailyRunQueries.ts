@@ -13,9 +13,10 @@ export interface RunScope {
   isForced: boolean;
 }
 
-export interface DueViewerRow {
+export interface DueViewer {
   id: string;
   date: string;
+  acceptsPush: boolean;
   maxDistanceKm: number;
   relations: RelationRows;
 }
@@ -42,19 +43,17 @@ export async function findDueRegions(db: Database, scope: RunScope): Promise<Bou
   return rows;
 }
 
-export async function findDueViewers(db: Database, scope: RunScope, region: BoundingBox): Promise<DueViewerRow[]> {
-  const { rows } = await db.query<DueViewerRow>(
-    `SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm", ${RELATIONS_COLUMN} ${FROM_DUE_VIEWERS}
-       AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7`,
+/** Returns the due viewers in `region`, keyed by id. */
+export async function findDueViewers(
+  db: Database,
+  scope: RunScope,
+  region: BoundingBox,
+): Promise<Map<string, DueViewer>> {
+  const { rows } = await db.query<DueViewer>(
+    `SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm", ${RELATIONS_COLUMN},
+       push_token IS NOT NULL AND notifications_enabled AS "acceptsPush"
+     ${FROM_DUE_VIEWERS} AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7`,
     [scope.now, scope.datesByTimeZone, scope.isForced, region.south, region.north, region.west, region.east],
   );
-  return rows;
-}
-
-export async function findPushRecipientIds(db: Database, userIds: readonly string[]): Promise<string[]> {
-  const { rows } = await db.query<{ id: string }>(
-    'SELECT id FROM users WHERE id = ANY ($1) AND push_token IS NOT NULL AND notifications_enabled',
-    [userIds],
-  );
-  return rows.map(({ id }) => id);
+  return new Map(rows.map((row) => [row.id, row]));
 }

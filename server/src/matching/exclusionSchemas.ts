@@ -9,6 +9,10 @@ export const RESOLUTION_CODES = [...EXCLUSION_CODES, ...DOWN_RANK_CODES] as cons
 export type ResolutionCode = (typeof RESOLUTION_CODES)[number];
 const resolutionCodeSchema = z.enum(RESOLUTION_CODES).meta({ id: 'ExclusionCode' });
 
+export function createRecordByCode<Value>(getValue: (code: ResolutionCode) => Value): Record<ResolutionCode, Value> {
+  return Object.fromEntries(RESOLUTION_CODES.map((code) => [code, getValue(code)])) as Record<ResolutionCode, Value>;
+}
+
 const entrySchema = z.object({ candidate: partnerSchema, distanceKm: z.number() });
 const excludedSchema = entrySchema.extend({ downRankedBy: z.null() });
 const downRankedSchema = entrySchema.extend({ downRankedBy: z.number().describe('The points lost on this factor.') });
@@ -64,7 +68,7 @@ export const resolutionSchema = z
     eligibleCount: z.number(),
     outsideTopTenCount: z.number().describe('Eligible players beyond the ten suggested.'),
     downRankedCount: z.number().describe('Eligible players with at least one `low_` code.'),
-    countsByCode: z.record(resolutionCodeSchema, z.number()),
+    countsByCode: z.object(createRecordByCode(() => z.number())),
     exclusions: z.array(exclusionSchema).describe('The first page of each code.'),
     tips: z.array(tipSchema),
   })

@@ -1,6 +1,8 @@
 import type { Coaching, Communication, Side, Style } from '../profiles/attributes.ts';
 import { calculateDistanceKm, type Position } from './geography.ts';
 
+export const PLAYER_STATUSES = ['active', 'inactive', 'paused', 'suspended'] as const;
+
 /** The attributes whose factors depend on nothing else. */
 export interface Traits {
   style: Style;
@@ -14,7 +16,7 @@ export interface Player extends Traits, Position {
   id: string;
   levelRating: number;
   availabilityMask: number;
-  status: 'active' | 'inactive' | 'paused' | 'suspended';
+  status: (typeof PLAYER_STATUSES)[number];
   isWoman: boolean;
   isWomenOnly: boolean;
 }

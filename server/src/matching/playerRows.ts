@@ -1,6 +1,7 @@
+import { COACHING_NEEDS, COMMUNICATION_PREFERENCES, SIDES, STYLES } from '../profiles/attributes.ts';
 import { DECLINE_EXCLUSION_DAYS, INACTIVITY_DAYS } from './eligibility.ts';
 import { toPosition, type Coordinates, type Position } from './geography.ts';
-import type { Player, Relation } from './player.ts';
+import { PLAYER_STATUSES, type Player, type Relation } from './player.ts';
 
 // Every fragment in this file reads the current instant from $1. Intervals are in hours, because
 // an interval in days depends on the connection's time zone.
@@ -22,6 +23,11 @@ export const PLAYER_COLUMNS = `
 
 export type PlayerRow = Omit<Player, keyof Position> & Coordinates;
 
+/** Returns the shared constant equal to `value`. The driver allocates a string per field, and those compare slowly. */
+function internValue<Value extends string>(value: Value, constants: readonly Value[]): Value {
+  return constants[constants.indexOf(value)] as Value;
+}
+
 export function toPlayer(row: PlayerRow): Player {
   const { x, y, z } = toPosition(row);
   return {
@@ -31,11 +37,11 @@ export function toPlayer(row: PlayerRow): Player {
     x,
     y,
     z,
-    style: row.style,
-    side: row.side,
-    coaching: row.coaching,
-    communication: row.communication,
-    status: row.status,
+    style: internValue(row.style, STYLES),
+    side: internValue(row.side, SIDES),
+    coaching: internValue(row.coaching, COACHING_NEEDS),
+    communication: internValue(row.communication, COMMUNICATION_PREFERENCES),
+    status: internValue(row.status, PLAYER_STATUSES),
     isWoman: row.isWoman,
     isWomenOnly: row.isWomenOnly,
   };

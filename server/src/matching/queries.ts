@@ -11,23 +11,30 @@ export interface StoredList {
 // Rows are locked in user_id order, so concurrent batches cannot deadlock.
 const UPSERT_LISTS = `
   INSERT INTO suggestion_lists (user_id, date, partner_ids)
-  SELECT "userId", date, "partnerIds" FROM json_to_recordset($1) AS list ("userId" uuid, date date, "partnerIds" uuid[])
-  ORDER BY "userId"
+  SELECT user_id, date, string_to_array(partner_ids, ',')::uuid[]
+  FROM json_to_recordset($1) AS list (user_id uuid, date date, partner_ids text)
+  ORDER BY user_id
   ON CONFLICT (user_id) DO UPDATE
   SET date = greatest(suggestion_lists.date, excluded.date), partner_ids = excluded.partner_ids`;
 
-export async function replaceLists(db: Database, lists: readonly StoredList[]): Promise<void> {
-  await db.query(`${UPSERT_LISTS} WHERE suggestion_lists IS DISTINCT FROM excluded`, [JSON.stringify(lists)]);
+/** The ids travel as one string per list, which PostgreSQL parses faster than a JSON array. */
+function serializeLists(lists: readonly StoredList[]): string {
+  return JSON.stringify(
+    lists.map((list) => ({ user_id: list.userId, date: list.date, partner_ids: list.partnerIds.join() })),
+  );
 }
 
-/** Writes each list that is its user's first for that date, and returns the users whose new list is not empty. */
-export async function advanceLists(db: Database, lists: readonly StoredList[]): Promise<string[]> {
+export async function replaceLists(db: Database, lists: readonly StoredList[]): Promise<void> {
+  await db.query(`${UPSERT_LISTS} WHERE suggestion_lists IS DISTINCT FROM excluded`, [serializeLists(lists)]);
+}
+
+/** Writes each list that is its user's first for that date, and returns the ids of those users. */
+export async function advanceLists(db: Database, lists: readonly StoredList[]): Promise<Set<string>> {
   const { rows } = await db.query<{ userId: string }>(
-    `WITH written AS (${UPSERT_LISTS} WHERE suggestion_lists.date < excluded.date RETURNING user_id, partner_ids)
-     SELECT user_id AS "userId" FROM written WHERE cardinality(partner_ids) > 0`,
-    [JSON.stringify(lists)],
+    `${UPSERT_LISTS} WHERE suggestion_lists.date < excluded.date RETURNING user_id AS "userId"`,
+    [serializeLists(lists)],
   );
-  return rows.map(({ userId }) => userId);
+  return new Set(rows.map(({ userId }) => userId));
 }
 
 export async function upsertDismissal(db: Database, userId: string, dismissedId: string, now: Date): Promise<void> {

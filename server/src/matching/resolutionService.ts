@@ -3,7 +3,6 @@ import { requireProfile } from '../profiles/queries.ts';
 import { findPlayersInBox } from './candidateQueries.ts';
 import {
   classifyPlayers,
-  createRecordByCode,
   RESOLUTION_RADIUS_KM,
   selectNearest,
   type Classification,
@@ -11,6 +10,7 @@ import {
 } from './classification.ts';
 import { toExclusion } from './exclusionEntry.ts';
 import {
+  createRecordByCode,
   RESOLUTION_CODES,
   type Exclusion,
   type ExclusionPage,
