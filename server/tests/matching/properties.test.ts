@@ -7,6 +7,7 @@ import { toPlayer } from '../../src/matching/playerRows.ts';
 import { createPrunedSelector } from '../../src/matching/prunedRanking.ts';
 import { getCandidateIds, selectTopCandidates } from '../../src/matching/ranking.ts';
 import { FACTOR_WEIGHTS } from '../../src/matching/score.ts';
+import { createCandidateIndex } from '../../src/matching/candidateIndex.ts';
 import { createPlayerRowArbitrary, toViewer } from './arbitraries.ts';
 import { createPlayer, createViewer } from './support.ts';
 
@@ -65,7 +66,7 @@ it('selects with pruning exactly what the full scan selects', () => {
   const property = fc.property(populationArbitrary, (rows) => {
     const players = rows.map(toPlayer);
     const viewers = rows.map((row) => toViewer(row, createRelations(rows)));
-    const selectPruned = createPrunedSelector(players);
+    const selectPruned = createPrunedSelector(createCandidateIndex(players));
 
     expect(viewers.map((viewer) => getCandidateIds(selectPruned(viewer)))).toEqual(
       viewers.map((viewer) => getCandidateIds(selectTopCandidates(viewer, players))),
