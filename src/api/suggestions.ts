@@ -10,7 +10,7 @@ import { invalidateResources, queryClient } from './queryClient';
 import type { Schemas } from './types';
 
 export type Suggestion = Schemas['Suggestion'];
-export type SuggestionList = Schemas['SuggestionList'];
+type SuggestionList = Schemas['SuggestionList'];
 
 /** The signed-in account's saved filters, without the advanced ones unless it has Premium. */
 export function useActiveFilters(): Filters {

@@ -12,6 +12,7 @@ import { SuggestionsFooter } from '@/components/today/SuggestionsFooter';
 import { SuggestionsHeading } from '@/components/today/SuggestionsHeading';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { TodayHero } from '@/components/today/TodayHero';
+import { useInviteOptionsPrefetch } from '@/components/today/useInviteOptionsPrefetch';
 import { PagedList, RiseIn, Screen, SkeletonCards, Stack } from '@/components/ui';
 
 function refreshToday(): Promise<void> {
@@ -23,6 +24,7 @@ export default function TodayScreen(): ReactElement {
   const query = useSuggestions();
   const suggestions = query.data?.suggestions ?? [];
   const header = me ? <TodayHeader me={me} /> : null;
+  useInviteOptionsPrefetch(query.data?.suggestions);
 
   if (me?.profile?.pause) {
     return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, IconTile, Text, Touchable, type IconName } from '@/components/ui';
-import { borderWidths, colors, maxFontScales, radii, shadows, spacing, type Tone } from '@/theme';
+import { maxFontScales, spacing, type Tone } from '@/theme';
 
 type ShortcutProps = { label: string; icon: IconName; tone: Tone; href: Href; badgeCount?: number };
 
@@ -17,7 +17,7 @@ export function Shortcut({ label, icon, tone, href, badgeCount = 0 }: ShortcutPr
       onPress={() => router.push(href)}
       style={styles.shortcut}
     >
-      <View style={styles.tile}>
+      <View>
         <IconTile size="lg" icon={icon} tone={tone} />
         <Badge count={badgeCount} style={styles.badge} />
       </View>
@@ -31,11 +31,5 @@ export function Shortcut({ label, icon, tone, href, badgeCount = 0 }: ShortcutPr
 const styles = StyleSheet.create({
   // A long label takes width from its neighbours instead of breaking.
   shortcut: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: spacing.xs },
-  tile: {
-    borderRadius: radii.md + borderWidths.thin,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.card,
-    ...shadows.card,
-  },
   badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
 });
