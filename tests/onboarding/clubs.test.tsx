@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import type { Club } from '@/api/clubs';
@@ -154,7 +154,7 @@ describe('adding a club', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'No, add my club' }));
 
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Remove Norte Pádel' })).toBeOnTheScreen());
+    expect(await screen.findByRole('button', { name: 'Remove Norte Pádel' })).toBeOnTheScreen();
   });
 
   it('keeps the typed name when the server refuses the position', async () => {

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAddClub, type Club } from '@/api/clubs';
+import { useAddClub, type Club, type ClubSearchResult } from '@/api/clubs';
 import { Button, ErrorNotice, Sheet } from '@/components/ui';
 import { clubFormSchema, type ClubForm } from '@/lib/clubForm';
 import type { Coordinates } from '@/services/types';
@@ -25,10 +25,11 @@ export function AddClubSheet({ isVisible, onClose, knownPosition, onSelect }: Ad
   const { t } = useTranslation('onboarding');
   const form = useForm<ClubForm>({ resolver: zodResolver(clubFormSchema), defaultValues: { name: '', city: '' } });
   const addClub = useAddClub();
-  const similarClubs = addClub.data?.status === 'similar' ? addClub.data.clubs : null;
+  const [similarClubs, setSimilarClubs] = useState<ClubSearchResult[] | null>(null);
 
   function closeSheet(): void {
     addClub.reset();
+    setSimilarClubs(null);
     onClose();
   }
 
@@ -44,6 +45,7 @@ export function AddClubSheet({ isVisible, onClose, knownPosition, onSelect }: Ad
       {
         onSuccess: (outcome) => {
           if (outcome.status === 'added') selectClub(outcome.club);
+          else setSimilarClubs(outcome.clubs);
         },
       },
     ),
