@@ -13,6 +13,8 @@ export interface ChartTick {
   y: number;
   /** The level that starts at this tick, when the tick is a boundary between two bands. */
   level: Level | undefined;
+  /** The end of the tick that is farther from the rating line, where a label does not cover it. */
+  labelAnchor: 'start' | 'end';
 }
 
 export interface ChartLayout {
@@ -42,9 +44,16 @@ function createScale(values: number[], start: number, end: number): (value: numb
   return (value) => start + (span === 0 ? 0.5 : (value - min) / span) * (end - start);
 }
 
+function getLabelAnchor(tickRating: number, levelRatings: number[]): ChartTick['labelAnchor'] {
+  const startDistance = Math.abs(tickRating - (levelRatings[0] ?? 0));
+  const endDistance = Math.abs(tickRating - (levelRatings.at(-1) ?? 0));
+  return startDistance >= endDistance ? 'start' : 'end';
+}
+
 export function calculateChartLayout(points: LevelPoint[], area: PlotArea): ChartLayout {
   const times = points.map(({ time }) => Date.parse(time));
-  const tickRatings = getTickRatings(points.map(({ levelRating }) => levelRating));
+  const levelRatings = points.map(({ levelRating }) => levelRating);
+  const tickRatings = getTickRatings(levelRatings);
   const getX = createScale(times, area.left, area.right);
   const getY = createScale(tickRatings, area.bottom, area.top);
   return {
@@ -52,6 +61,7 @@ export function calculateChartLayout(points: LevelPoint[], area: PlotArea): Char
       levelRating,
       y: getY(levelRating),
       level: getBoundaryLevel(levelRating),
+      labelAnchor: getLabelAnchor(levelRating, levelRatings),
     })),
     positions: points.map(({ time, levelRating }) => ({ x: getX(Date.parse(time)), y: getY(levelRating) })),
   };

@@ -21,7 +21,7 @@ export function getOutcome(sets: SetScore[]): Outcome {
   return setDifference > 0 ? 'win' : 'loss';
 }
 
-/** "6-3 6-4". */
+/** "6-3 6-4", with an en space so that the sets read apart. */
 export function formatSets(sets: SetScore[]): string {
-  return sets.map(({ us, them }) => `${us}-${them}`).join(' ');
+  return sets.map(({ us, them }) => `${us}-${them}`).join('\u2002');
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { flushOfflineQueue } from '@/api/flushOfflineQueue';
+import { invalidateResources } from '@/api/queryClient';
+import type { Match } from '@/api/results';
 import ResultScreen from '@/app/(main)/result/[inviteId]';
 
 import { apiError, buildMe, getCurrentUrl, getRequests, mockApi, renderScreen, setOffline } from '../support';
@@ -12,6 +14,13 @@ async function renderResult(match = buildMatch(), me = buildMe()) {
   mockApi('GET /invites/invite-1/result', match);
   renderScreen(<ResultScreen />, { route: 'result/[inviteId]', url: '/result/invite-1', me });
   await screen.findByText(/With Diego/);
+}
+
+function mockSavedMatch(ratedMatch: Match) {
+  mockApi(POST_ROUTE, () => {
+    mockApi('GET /invites/invite-1/result', ratedMatch);
+    return ratedMatch;
+  });
 }
 
 function enterScore(score: string) {
@@ -33,7 +42,7 @@ async function saveResult(score = '6-3 6-4') {
 
 describe('the result form', () => {
   it('sends the sets, the preferred side, the stars and the tags', async () => {
-    mockApi(POST_ROUTE, buildRatedMatch());
+    mockSavedMatch(buildRatedMatch());
     await renderResult();
     fireEvent.press(screen.getByRole('checkbox', { name: 'Punctual' }));
 
@@ -84,9 +93,25 @@ describe('the result form', () => {
 
   it('lets the second player rate without entering a score', async () => {
     const result = { ...WON_RESULT!, isSubmittedByViewer: false };
-    mockApi(POST_ROUTE, buildRatedMatch({ starsSource: 'received' }, { result }));
+    mockSavedMatch(buildRatedMatch({ starsSource: 'received' }, { result }));
     await renderResult(buildMatch({ result }));
     fireEvent.press(screen.getByRole('radio', { name: '3 stars' }));
+
+    await pressSave();
+
+    expect(await screen.findByText('Rating saved')).toBeOnTheScreen();
+  });
+
+  it("drops a half-typed score when the partner's result arrives", async () => {
+    const result = { ...WON_RESULT!, isSubmittedByViewer: false };
+    mockSavedMatch(buildRatedMatch({ starsSource: 'received' }, { result }));
+    await renderResult();
+    enterScore('5-3');
+    fireEvent.press(screen.getByRole('radio', { name: '3 stars' }));
+    await pressSave();
+    mockApi('GET /invites/invite-1/result', buildMatch({ result }));
+    await act(() => invalidateResources('results'));
+    await screen.findByText('Diego entered this score. The first result stands.');
 
     await pressSave();
 
@@ -106,7 +131,7 @@ describe('the confirmation', () => {
     [{ levelRatingBefore: 190, levelRatingAfter: 206, levelAfter: 'B' }, 'You moved up to Level B'],
     [{ levelRatingBefore: 495, levelRatingAfter: 500, clampTerm: -11 }, 'Ratings stop at 500'],
   ] as const)('for %j says "%s"', async (change, expectedText) => {
-    mockApi(POST_ROUTE, buildRatedMatch(change));
+    mockSavedMatch(buildRatedMatch(change));
     await renderResult();
 
     await saveResult();
@@ -116,7 +141,7 @@ describe('the confirmation', () => {
   });
 
   it('returns to Today', async () => {
-    mockApi(POST_ROUTE, buildRatedMatch());
+    mockSavedMatch(buildRatedMatch());
     await renderResult();
     await saveResult();
     await screen.findByText('Result saved');

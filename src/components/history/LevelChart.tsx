@@ -20,7 +20,7 @@ const LABEL_SIZE = typography.micro.fontSize;
 
 function GridLine({ tick, area }: { tick: ChartTick; area: PlotArea }): ReactElement {
   const { getLevelLabel } = usePlayerLabels();
-  const { levelRating, level, y } = tick;
+  const { levelRating, level, y, labelAnchor } = tick;
 
   return (
     <G fontSize={LABEL_SIZE}>
@@ -36,7 +36,13 @@ function GridLine({ tick, area }: { tick: ChartTick; area: PlotArea }): ReactEle
         strokeDasharray={level && [spacing.xs, spacing.xs]}
       />
       {level && (
-        <SvgText x={area.left} y={y - spacing.xs} fontFamily={fonts.strong} fill={colors.premium}>
+        <SvgText
+          x={labelAnchor === 'start' ? area.left : area.right}
+          textAnchor={labelAnchor}
+          y={y - spacing.xs}
+          fontFamily={fonts.strong}
+          fill={colors.premium}
+        >
           {getLevelLabel(level)}
         </SvgText>
       )}

@@ -25,4 +25,4 @@ export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ links: { columnGap: spacing.lg, rowGap: 0, marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({ links: { columnGap: spacing.xl, rowGap: 0, marginVertical: -spacing.sm } });
