@@ -23,6 +23,13 @@ type InvitePage = Schemas['InvitePage'];
 type InviteOptions = Schemas['InviteOptions'];
 type InviteBody = Omit<Schemas['NewInvite'], 'requestId'>;
 
+interface InviteListQuery {
+  queryKey: string[];
+  queryFn: (context: { pageParam: string | null }) => Promise<InvitePage>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: InvitePage) => string | null;
+}
+
 interface QueuedInviteSummary {
   firstName: string;
   clubName: string;
@@ -35,6 +42,8 @@ interface InviteActionRequest {
   inviteId: string;
   action: 'accept' | 'decline' | 'cancel' | 'not-played';
 }
+
+const LIST_PREFETCH_STALE_TIME_MS = moment.duration(1, 'hour').asMilliseconds();
 
 /** The resources whose screens change with an invite. */
 export const INVITE_RESOURCES: Resource[] = ['invites', 'suggestions', 'partners', 'exclusions', 'chats', 'results'];
@@ -55,19 +64,27 @@ async function fetchInvitePage(direction: InviteDirection, cursor: string | null
   return data;
 }
 
+function createListQuery(direction: InviteDirection): InviteListQuery {
+  return {
+    queryKey: ['invites', 'list', direction],
+    queryFn: ({ pageParam }) => fetchInvitePage(direction, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Also refreshes outdated lists, so that both tabs of Invites open offline without an earlier visit. */
 async function fetchInviteSummary(): Promise<Schemas['InviteSummary']> {
   const { data } = await apiClient.get<Schemas['InviteSummary']>('/invites/summary');
   if (data.nextMatch) cacheInvite(data.nextMatch);
+  for (const direction of ['incoming', 'outgoing'] as const) {
+    void queryClient.prefetchInfiniteQuery({ ...createListQuery(direction), staleTime: LIST_PREFETCH_STALE_TIME_MS });
+  }
   return data;
 }
 
 export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<InfiniteData<InvitePage>> {
-  return useInfiniteQuery({
-    queryKey: ['invites', 'list', direction],
-    queryFn: ({ pageParam }) => fetchInvitePage(direction, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return useInfiniteQuery(createListQuery(direction));
 }
 
 export function useInvite(inviteId: string): UseQueryResult<Invite> {

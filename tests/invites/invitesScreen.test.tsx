@@ -25,7 +25,7 @@ beforeEach(() => {
 
 describe('the list', () => {
   it.each([
-    ['Pending · 30 h', buildInvite()],
+    ['Pending · 30 h left', buildInvite()],
     ['5 h left', buildInvite({ expiresAt: '2027-03-01T14:20:00Z' })],
     ['Expired', buildInvite({ expiresAt: '2027-03-01T08:59:00Z' })],
     ['Accepted', buildMatch()],

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useInviteAction, type Invite } from '@/api/invites';
 import { ConfirmSheet, IconText, showToast } from '@/components/ui';
 
+import { useCurrentTime } from './useCurrentTime';
 import { useMatchLabels } from './useMatchLabels';
 
 type CancelInviteSheetProps = { invite: Invite; isVisible: boolean; onClose: () => void };
 
-function getCancellationKind({ phase, chatId }: Invite): 'invite' | 'match' | 'notPlayed' {
+function getCancellationKind({ phase, chatId, slotStart }: Invite, nowMs: number): 'invite' | 'match' | 'notPlayed' {
   if (!chatId) return 'invite';
+  if (phase === 'closed') return Date.parse(slotStart) > nowMs ? 'match' : 'notPlayed';
   return phase === 'upcoming' ? 'match' : 'notPlayed';
 }
 
@@ -18,7 +20,7 @@ export function CancelInviteSheet({ invite, isVisible, onClose }: CancelInviteSh
   const { t } = useTranslation('invites');
   const { name, time, venue } = useMatchLabels(invite);
   const cancellation = useInviteAction();
-  const kind = getCancellationKind(invite);
+  const kind = getCancellationKind(invite, useCurrentTime());
 
   function closeSheet(): void {
     if (cancellation.isError) cancellation.reset();

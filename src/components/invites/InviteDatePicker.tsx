@@ -21,13 +21,14 @@ export function InviteDatePicker({ dates, selectedDate, onChange }: InviteDatePi
   function renderDate(option: Schemas['InviteDateOption'], isSelected: boolean): ReactElement {
     const isBooked = getFreeStarts(option).length === 0;
     const dayPartLabels = option.dayParts.map((dayPart) => t(`player:dayParts.${dayPart}`));
-    const caption = isBooked ? t('sheet.booked') : dayPartLabels.join(' · ');
+    const description = isBooked ? t('sheet.booked') : dayPartLabels.join(', ');
+    const isAbridged = !isBooked && dayPartLabels.length > 1;
     return (
       <DateOption
         weekday={formatWeekday(option.date)}
         day={formatDayOfMonth(option.date)}
-        caption={caption}
-        aria-label={`${formatLongDate(option.date)}, ${caption}`}
+        caption={isAbridged ? t('player:slotCount', { count: dayPartLabels.length }) : description}
+        aria-label={`${formatLongDate(option.date)}, ${description}`}
         isSelected={isSelected}
         disabled={isBooked}
         onPress={() => onChange(option.date)}

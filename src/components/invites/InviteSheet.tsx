@@ -23,7 +23,7 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
   const hasClash = useCalendarClashes();
   const nowMs = useCurrentTime();
   const [selection, setSelection] = useState<InviteSelection>({});
-  const { isSending, error, sendInvite } = useSendInvite(onClose);
+  const { isSending, error, sendInvite, clearError } = useSendInvite(onClose);
   const isLimitReached = useInviteAllowance()?.remainingCount === 0 && !isSending;
 
   const redirectToPaywall = useEffectEvent(() => {
@@ -36,7 +36,11 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
 
   const options = optionsQuery.data;
   const choice = options && resolveInviteChoice(options, selection, { nowMs, hasClash });
-  const updateSelection = (changes: InviteSelection): void => setSelection({ ...selection, ...changes });
+
+  function updateSelection(changes: InviteSelection): void {
+    clearError();
+    setSelection({ ...selection, ...changes });
+  }
 
   function renderFooter({ club, courtId, slotStart }: InviteChoice): ReactElement | null {
     if (!slotStart) return null;

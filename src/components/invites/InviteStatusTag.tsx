@@ -21,11 +21,11 @@ const STATUS_TONES: Record<Invite['status'], Tone> = {
 export function InviteStatusTag({ invite, nowMs }: { invite: Invite; nowMs: number }): ReactElement {
   const { t } = useTranslation('invites');
   const { formatDuration } = useDateFormat();
-  const statusLabel = t(`statuses.${invite.status}`);
-  if (invite.status !== 'pending') return <Tag tone={STATUS_TONES[invite.status]} label={statusLabel} />;
+  const { status, expiresAt } = invite;
+  if (status !== 'pending') return <Tag tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
 
-  const timeLeftMs = Date.parse(invite.expiresAt) - nowMs;
-  const timeLeftLabel = t('timeLeft', { duration: formatDuration(timeLeftMs) });
-  if (timeLeftMs < URGENT_TIME_LEFT_MS) return <Tag tone="danger" icon="time" label={timeLeftLabel} />;
-  return <Tag tone={STATUS_TONES.pending} label={`${statusLabel} · ${formatDuration(timeLeftMs)}`} />;
+  const timeLeftMs = Date.parse(expiresAt) - nowMs;
+  const values = { duration: formatDuration(timeLeftMs) };
+  if (timeLeftMs < URGENT_TIME_LEFT_MS) return <Tag tone="danger" icon="time" label={t('timeLeft', values)} />;
+  return <Tag tone={STATUS_TONES.pending} label={t('statuses.pending', values)} />;
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { CalendarDeniedNotice } from '@/components/calendar/CalendarDeniedNotice';
 import { useCalendarCheck } from '@/components/calendar/useCalendarCheck';
 import { Chip, IconText, SectionLabel, Stack, TextLink } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
+import { spacing } from '@/theme';
 
 import { RadioScroller } from './RadioScroller';
 
@@ -49,12 +51,14 @@ export function InviteTimePicker({
   }
 
   return (
-    <Stack gap="xxs">
+    <Stack gap="xs">
       <SectionLabel
         label={label}
         trailing={
           !calendarCheck.isEnabled && (
-            <TextLink label={t('calendar:check.title')} onPress={() => void calendarCheck.setEnabled(true)} />
+            <View style={styles.link}>
+              <TextLink label={t('calendar:check.title')} onPress={() => void calendarCheck.setEnabled(true)} />
+            </View>
           )
         }
       />
@@ -72,3 +76,8 @@ export function InviteTimePicker({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends beyond the label's line instead of making the line taller.
+  link: { marginVertical: -spacing.sm },
+});

@@ -12,6 +12,7 @@ interface InviteSender {
   isSending: boolean;
   error: Error | null;
   sendInvite: (draft: InviteDraft) => Promise<void>;
+  clearError: () => void;
 }
 
 export function openInvitePaywall(): void {
@@ -52,5 +53,5 @@ export function useSendInvite(onDone: () => void): InviteSender {
     setIsSending(false);
   }
 
-  return { isSending, error, sendInvite };
+  return { isSending, error, sendInvite, clearError: () => setError(null) };
 }
