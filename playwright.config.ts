@@ -16,7 +16,7 @@ export default defineConfig<object, WorkerOptions>({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
