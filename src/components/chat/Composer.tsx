@@ -11,6 +11,8 @@ const MAX_MESSAGE_LENGTH = 2_000;
 const COUNTER_MIN_LENGTH = 1_800;
 // Above the message limit, so that a long paste can be shortened instead of being cut off.
 const MAX_DRAFT_LENGTH = 10_000;
+// A longer name would wrap the placeholder on a small phone.
+const MAX_PLACEHOLDER_NAME_LENGTH = 12;
 
 type ComposerProps = { chatId: string; senderId: string; partnerName: string };
 
@@ -22,6 +24,8 @@ export function Composer({ chatId, senderId, partnerName }: ComposerProps): Reac
   const text = draft.trim();
   const length = [...text].length;
   const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const isNameShort = partnerName.length <= MAX_PLACEHOLDER_NAME_LENGTH;
+  const placeholder = isNameShort ? t('composer.placeholder', { name: partnerName }) : t('composer.label');
 
   function sendDraft(): void {
     addOutboxMessage({ chatId, senderId, text });
@@ -44,7 +48,7 @@ export function Composer({ chatId, senderId, partnerName }: ComposerProps): Reac
         <TextInput
           multiline
           aria-label={t('composer.label')}
-          placeholder={t('composer.placeholder', { name: partnerName })}
+          placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={maxFontScales.fixed}

@@ -31,29 +31,31 @@ function MatchAction({ invite }: { invite: Invite }): ReactElement {
 
 export function MatchCard({ invite }: { invite: Invite }): ReactElement {
   const { t } = useTranslation('invites');
-  const { formatWeekday, formatDayOfMonth, formatTimeRange } = useDateFormat();
+  const { formatWeekday, formatMonth, formatDayOfMonth, formatTime, getTimeZoneLabel } = useDateFormat();
   const { venue } = useMatchLabels(invite);
   const { status, slotStart, slotEnd } = invite;
   const { timeZone } = invite.club;
   const isAgreed = status === 'accepted' || status === 'completed';
+  // The weekday identifies a coming match, and the month a past one.
+  const formatTileLabel = invite.phase === 'closed' ? formatMonth : formatWeekday;
 
   return (
     <Card style={styles.card}>
       <Row gap="md">
         <DateTile
-          weekday={formatWeekday(slotStart, timeZone)}
+          weekday={formatTileLabel(slotStart, timeZone)}
           day={formatDayOfMonth(slotStart, timeZone)}
           tone={isAgreed ? 'primary' : 'neutral'}
         />
         <Stack flex gap="xxs" accessible>
           <Row wrap>
             <Text variant="subheading" style={styles.time}>
-              {formatTimeRange(slotStart, slotEnd, timeZone)}
+              {`${formatTime(slotStart, timeZone)} – ${formatTime(slotEnd, timeZone)}`}
             </Text>
             {!isAgreed && <Tag tone={status === 'pending' ? 'premium' : 'neutral'} label={t(`statuses.${status}`)} />}
           </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {venue}
+            {[getTimeZoneLabel(slotStart, timeZone), venue].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
         {isAgreed && <MatchAction invite={invite} />}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Stack, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import type { MessageRow } from '@/lib/chatMessages';
-import { colors, opacities, radii, spacing } from '@/theme';
+import { borderWidths, colors, radii, spacing } from '@/theme';
 
 import { MessageStatus } from './MessageStatus';
 
@@ -18,7 +18,8 @@ export const MessageBubble = memo(function MessageBubble({
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const { formatRelativeDate } = useDateFormat();
-  const { text, isOwn, status } = row;
+  const { text, isOwn } = row;
+  const isFailed = row.status === 'failed';
   const label = isOwn ? t('message.own', { text }) : t('message.partner', { name: partnerName, text });
 
   return (
@@ -28,13 +29,8 @@ export const MessageBubble = memo(function MessageBubble({
           {formatRelativeDate(row.createdAt)}
         </Text>
       )}
-      <View style={[styles.bubble, isOwn ? styles.own : styles.partner, status !== 'sent' && styles[status]]}>
-        <Text
-          selectable
-          testID="message-text"
-          aria-label={label}
-          color={isOwn && status !== 'failed' ? 'onPrimary' : 'text'}
-        >
+      <View style={[styles.bubble, isOwn ? styles.own : styles.partner, isFailed && styles.failed]}>
+        <Text selectable testID="message-text" aria-label={label} color={isOwn && !isFailed ? 'onPrimary' : 'text'}>
           {text}
         </Text>
       </View>
@@ -50,6 +46,5 @@ const styles = StyleSheet.create({
   bubble: { maxWidth: '80%', paddingVertical: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.lg },
   own: { backgroundColor: colors.primary, borderBottomRightRadius: radii.xs },
   partner: { backgroundColor: colors.card, borderBottomLeftRadius: radii.xs },
-  sending: { opacity: opacities.pressed },
-  failed: { backgroundColor: colors.dangerTint },
+  failed: { backgroundColor: colors.dangerTint, borderWidth: borderWidths.thin, borderColor: colors.danger },
 });
