@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '@/api/account';
-import { ConfirmSheet, IconText, ListRow, Stack, type IconName } from '@/components/ui';
+import { ConfirmSheet, IconTile, ListRow, Row, Stack, Text, type IconName } from '@/components/ui';
 
 const CONSEQUENCES = [
   { key: 'profile', icon: 'person' },
@@ -39,13 +39,12 @@ export function DeleteAccountRow({ userId }: { userId: string }): ReactElement {
       >
         <Stack gap="md">
           {CONSEQUENCES.map(({ key, icon }) => (
-            <IconText
-              key={key}
-              icon={icon}
-              iconColor="danger"
-              variant="body"
-              text={t(`deletion.consequences.${key}`)}
-            />
+            <Row key={key} gap="md">
+              <IconTile icon={icon} tone="danger" />
+              <Stack flex>
+                <Text variant="caption">{t(`deletion.consequences.${key}`)}</Text>
+              </Stack>
+            </Row>
           ))}
         </Stack>
       </ConfirmSheet>
