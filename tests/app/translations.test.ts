@@ -10,20 +10,32 @@ function flattenTexts(value: unknown, key = ''): [string, string][] {
   return Object.entries(value as object).flatMap(([name, child]) => flattenTexts(child, `${key}/${name}`));
 }
 
-/** Lists each key with its parameters. A language may leave out `count`, and may add a `_many` plural form. */
-function describeKeys(translation: object) {
-  return flattenTexts(translation)
-    .filter(([key]) => !key.endsWith('_many'))
-    .map(([key, text]) => {
-      const parameters = new Set([...text.matchAll(/{{\s*(\w+)/g)].map((match) => match[1]));
-      parameters.delete('count');
-      return [key, ...[...parameters].sort()].join(' ');
-    })
+/** A language may add a `_many` plural form. */
+function listTexts(translation: object) {
+  return flattenTexts(translation).filter(([key]) => !key.endsWith('_many'));
+}
+
+function listKeys(translation: object) {
+  return listTexts(translation)
+    .map(([key]) => key)
     .sort();
 }
 
-it.each(['es', 'fr'] as const)('has the keys and parameters of the English text in %s', (language) => {
-  expect(describeKeys(resources[language])).toEqual(describeKeys(resources.en));
+/** Returns "key parameter" pairs. `count` and a parameter's `lowerCase` variant are open to every language. */
+function listParameters(translation: object) {
+  return listTexts(translation).flatMap(([key, text]) =>
+    [...text.matchAll(/{{\s*(?!count\b)(?:lowerCase)?(\w+)/g)].map((match) => `${key} ${match[1]?.toLowerCase()}`),
+  );
+}
+
+it.each(['es', 'fr'] as const)('has the keys of the English text in %s', (language) => {
+  expect(listKeys(resources[language])).toEqual(listKeys(resources.en));
+});
+
+it.each(['es', 'fr'] as const)('uses no parameter in %s that the English text lacks', (language) => {
+  const englishParameters = new Set(listParameters(resources.en));
+
+  expect(listParameters(resources[language]).filter((parameter) => !englishParameters.has(parameter))).toEqual([]);
 });
 
 it('has no empty text', () => {

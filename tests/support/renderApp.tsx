@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, render, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { AppRoot } from '@/AppRoot';
@@ -18,7 +18,7 @@ export function renderApp() {
 /** Waits until the stored cache contains `expectedText`, then drops what is only in memory and starts again. */
 export async function restartApp(expectedText: string) {
   await waitFor(async () => expect(await AsyncStorage.getItem('dupla.cache')).toContain(expectedText));
-  cleanup();
+  await screen.unmountAsync();
   queryClient.clear();
   renderApp();
 }
