@@ -1,12 +1,8 @@
 export { AvailabilityField } from './AvailabilityField';
 export { ClubsField } from './ClubsField';
-export { CoachingField } from './CoachingField';
-export { CommunicationField } from './CommunicationField';
 export { DistanceField } from './DistanceField';
 export { GenderField } from './GenderField';
 export { LevelField } from './LevelField';
 export { NameField } from './NameField';
-export { SideField } from './SideField';
-export { StyleField } from './StyleField';
 export { PlayFields } from './PlayFields';
 export { useProfileField } from './useProfileField';

@@ -7,9 +7,10 @@ export function useDebouncedValue<Value>(value: Value): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined;
     const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, debouncedValue]);
 
   return debouncedValue;
 }
