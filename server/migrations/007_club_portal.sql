@@ -1,4 +1,5 @@
 CREATE INDEX ON users (admin_club_id) WHERE admin_club_id IS NOT NULL;
+CREATE INDEX ON users (id) WHERE suspended_at IS NOT NULL;
 
 CREATE TABLE club_requests (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

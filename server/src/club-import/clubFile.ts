@@ -68,7 +68,7 @@ function parseClubRows(tableRows: TableRow[], columns: HeaderColumns): ClubRow[]
   if (messages.length === 0) return [...entriesBySourceId.values()].map(({ row }) => row);
 
   const errors = messages.slice(0, MAX_REPORTED_ERROR_COUNT).map((message) => new Error(message));
-  throw new AggregateError(errors, `nothing was written; ${errors.length} of ${messages.length} errors are listed`);
+  throw new AggregateError(errors, `nothing was written (errors: ${messages.length}, listed: ${errors.length})`);
 }
 
 /** Returns every club of the file, or throws an AggregateError that names the line and column of each problem. */

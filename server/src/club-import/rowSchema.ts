@@ -23,7 +23,7 @@ function createCoordinateSchema(maxDegrees: number): z.ZodType<number, string> {
     .string()
     .trim()
     .overwrite((text) => text.replace('\u2212', '-').replace(',', '.'))
-    .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e-\d+)?$/i, message)
+    .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, message)
     .transform(Number)
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
 }

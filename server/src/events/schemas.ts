@@ -29,7 +29,7 @@ export const eventInputSchema = z
   .meta({ id: 'ClubEventInput' });
 
 export const newEventSchema = eventInputSchema
-  .safeExtend({ requestId: idSchema.describe('A replay returns the event that the first request created') })
+  .safeExtend({ requestId: idSchema.describe('A replay updates the event that the first request created') })
   .meta({ id: 'NewClubEvent' });
 
 export const eventSchema = z

@@ -36,9 +36,10 @@ async function publishEventChange(
   await enqueueNotifications(db, notifications);
 }
 
+/** A replay edits the event of the first request, since the admin may have changed the form before retrying. */
 export async function createEvent(pool: Pool, clubId: string, event: NewEvent, now: Date): Promise<ClubEvent> {
   validateStart(event, now);
-  return getClubEvent(pool, clubId, await insertEvent(pool, clubId, event));
+  return editEvent(pool, clubId, await insertEvent(pool, clubId, event), event, now);
 }
 
 /** A narrower level range applies to new sign-ups only. */

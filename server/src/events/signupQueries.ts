@@ -1,10 +1,10 @@
 import type { Database } from '../db/pool.ts';
-import { CLUB_PLAYER_COLUMNS, type ClubPlayerRow, convertToClubPlayer } from '../portal/clubPlayer.ts';
+import { type ClubPlayerRow, convertToClubPlayer } from '../portal/clubPlayer.ts';
 import type { Signup } from './schemas.ts';
 
 export async function getSignups(db: Database, eventId: string): Promise<Signup[]> {
   const { rows } = await db.query<ClubPlayerRow & { createdAt: Date }>(
-    `SELECT ${CLUB_PLAYER_COLUMNS}, event_signups.created_at AS "createdAt"
+    `SELECT users.id, display_name AS "displayName", level_rating AS "levelRating", event_signups.created_at AS "createdAt"
      FROM event_signups JOIN users ON users.id = user_id JOIN profiles USING (user_id)
      WHERE event_id = $1 ORDER BY event_signups.created_at, users.id`,
     [eventId],

@@ -1,7 +1,7 @@
 import { CLUB_COLUMNS } from '../clubs/queries.ts';
 import type { Club } from '../clubs/schemas.ts';
 import { type Database, getOnlyRow } from '../db/pool.ts';
-import { CLUB_PLAYER_COLUMNS, type ClubPlayerRow, convertToClubPlayer } from './clubPlayer.ts';
+import { type ClubPlayerRow, convertToClubPlayer } from './clubPlayer.ts';
 import type { Member, MemberPage, MemberQuery, Membership, PortalOverview } from './schemas.ts';
 
 const PAGE_SIZE = 50;
@@ -11,9 +11,11 @@ type MemberRow = ClubPlayerRow & MembershipTerms;
 type MemberCounts = Pick<PortalOverview, 'memberCount' | 'premiumMemberCount'>;
 
 const TERM_COLUMNS = 'premium_granted AS "premiumGranted", joined_at AS "joinedAt"';
+// OFFSET 0 keeps one primary-key lookup per member. As a plain join, 2,000 members make the planner scan all users.
 const SELECT_MEMBERS = `
-  SELECT ${CLUB_PLAYER_COLUMNS}, ${TERM_COLUMNS}
-  FROM club_memberships JOIN users ON users.id = user_id JOIN profiles USING (user_id)`;
+  SELECT users.id, display_name AS "displayName", ${TERM_COLUMNS},
+    (SELECT level_rating FROM profiles WHERE profiles.user_id = users.id) AS "levelRating"
+  FROM club_memberships, LATERAL (SELECT id, display_name, suspended_at FROM users WHERE id = user_id OFFSET 0) AS users`;
 // Only the first name is searched and sorted, since the admin must not learn the rest of a name.
 const SEARCH_NAME = `normalize_search_text(split_part(display_name, ' ', 1))`;
 
@@ -42,7 +44,8 @@ export async function getMember(db: Database, clubId: string, userId: string): P
 export async function countMembers(db: Database, clubId: string): Promise<MemberCounts> {
   const result = await db.query<MemberCounts>(
     `SELECT count(*)::int AS "memberCount", count(*) FILTER (WHERE premium_granted)::int AS "premiumMemberCount"
-     FROM club_memberships JOIN users ON users.id = user_id WHERE club_id = $1 AND suspended_at IS NULL`,
+     FROM club_memberships
+     WHERE club_id = $1 AND user_id NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL)`,
     [clubId],
   );
   return getOnlyRow(result);

@@ -35,6 +35,7 @@ describe('a file saved from a spreadsheet', () => {
     ['tabs', `${HEADER.replaceAll(',', '\t')}\ntest:1\t"Pádel ""Sol"", Norte"\tMadrid\tES\t40.45\t-3.69\t2`],
     ['quoted decimal commas', `${HEADER}\n${ROW.replace('40.45,-3.69', '"40,45","−3,69"')}`],
     ['header case and spaces', `"Source ID", Name ,CITY,Country Code,Lat,Lon,courtCount\n${ROW}`],
+    ['exponents', `${HEADER}\n${ROW.replace('40.45,-3.69', '4.045E+01,-369e-2')}`],
     ['blank rows', `\n${HEADER}\n\n,,,,,,\n${ROW}\n \n`],
     ['a title row', `Clubs; "spring" list,,,,,,\n\n${HEADER}\n${ROW}`],
     [
