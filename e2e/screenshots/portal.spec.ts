@@ -134,7 +134,7 @@ test('memberships', async ({ signIn, openApp, capture, t }) => {
   await leaveButton.click();
   await capture(page, 'memberships-leave');
 
-  await page.getByRole('button', { name: t('actions.cancel') }).click();
+  await page.getByRole('button', { name: t('actions.cancel'), exact: true }).click();
   await page.getByRole('button', { name: t('portal:code.title') }).click();
   await page.getByRole('button', { name: t('portal:code.create') }).click();
   await expect(page.getByRole('button', { name: t('portal:code.share') })).toBeVisible();

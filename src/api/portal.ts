@@ -10,7 +10,7 @@ import {
 
 import { apiClient } from './client';
 import { CURSOR_PAGING, refreshAfterWrite } from './clubQueryOptions';
-import { CACHE_MAX_AGE_MS } from './queryClient';
+import { CACHE_MAX_AGE_MS, invalidateResources } from './queryClient';
 import type { Schemas } from './types';
 
 export type ClubRequest = Schemas['ClubRequest'];
@@ -20,6 +20,11 @@ export type Court = Schemas['Court'];
 
 // Every search text has its own key, so those results are not kept for long.
 const SEARCH_CACHE_TIME_MS = 60_000;
+
+/** Fetches everything that the portal shows again, including the role that decides which portal it is. */
+export function refreshPortal(): Promise<void> {
+  return invalidateResources('me', 'portal', 'events');
+}
 
 export function useLatestClubRequest(): UseQueryResult<ClubRequest | null> {
   return useQuery({

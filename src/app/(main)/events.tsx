@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +22,15 @@ export default function EventsScreen(): ReactElement {
         getKey={(event) => event.id}
         renderItem={(event) => <PlayerEventCard event={event} onWithdraw={() => withdrawal.open(event)} />}
         skeleton={<SkeletonCards />}
-        empty={<EmptyState icon="trophy" tone="club" title={t('empty.title')} message={t('empty.message')} />}
+        empty={
+          <EmptyState
+            icon="trophy"
+            tone="club"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.action'), onPress: () => router.push('/profile/clubs') }}
+          />
+        }
         footer={
           <RowGroup>
             <PortalRow />

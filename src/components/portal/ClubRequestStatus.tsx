@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ClubRequest } from '@/api/portal';
-import { invalidateResources } from '@/api/queryClient';
+import { refreshPortal, type ClubRequest } from '@/api/portal';
 import { Card, HeroCard, ListRow, Row, RowGroup, Screen, SectionLabel, Tag, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
@@ -11,7 +10,7 @@ export function ClubRequestStatus({ request }: { request: ClubRequest }): ReactE
   const { formatDateTime } = useDateFormat();
 
   return (
-    <Screen title={t('title')} onRefresh={() => invalidateResources('me', 'portal')}>
+    <Screen title={t('title')} onRefresh={refreshPortal}>
       <HeroCard>
         <Row>
           <Tag label={t('status.tag')} tone="highlight" icon="time" />

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCancelEvent, useClubEvents, type ClubEvent, type EventPeriod } from '@/api/events';
-import { invalidateResources } from '@/api/queryClient';
+import { refreshPortal } from '@/api/portal';
 import { Chip, ChipRow, EmptyState, PagedList, SkeletonCards } from '@/components/ui';
 
 import { AdminEventCard } from './AdminEventCard';
@@ -40,7 +40,7 @@ export function EventsTab({ header, onShowSignups }: EventsTabProps): ReactEleme
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, refetch: refreshPortal }}
         items={query.data ?? []}
         getKey={(event) => event.id}
         renderItem={(event) => (
@@ -50,7 +50,6 @@ export function EventsTab({ header, onShowSignups }: EventsTabProps): ReactEleme
             onCancel={() => cancellation.open(event)}
           />
         )}
-        onRefresh={() => invalidateResources('events', 'portal')}
         header={
           <>
             {header}

@@ -2,8 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useMembers, useRemoveMember, type Member } from '@/api/portal';
-import { invalidateResources } from '@/api/queryClient';
+import { refreshPortal, useMembers, useRemoveMember, type Member } from '@/api/portal';
 import { EmptyState, PagedList, SearchField, SectionLabel, Text, useDebouncedValue } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
 
@@ -50,16 +49,15 @@ export function MembersTab({ header, memberCount }: { header: ReactNode; memberC
   return (
     <>
       <PagedList
-        query={query}
+        query={{ ...query, refetch: refreshPortal }}
         items={members}
         isGrouped
         getKey={(member) => member.id}
         renderItem={(member) => <MemberRow member={member} onRemove={() => removal.open(member)} />}
-        onRefresh={() => invalidateResources('portal')}
         header={
           <>
             {header}
-            {memberCount !== 0 && (
+            {(memberCount !== 0 || typedText !== '') && (
               <SearchField label={t('members.search')} value={typedText} onChangeText={setTypedText} />
             )}
             {members.length > 0 && (

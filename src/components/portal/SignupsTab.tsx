@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useClubEvents, useEventDetail, type ClubEvent } from '@/api/events';
-import { invalidateResources } from '@/api/queryClient';
+import { refreshPortal } from '@/api/portal';
 import type { Schemas } from '@/api/types';
 import { EventSummary } from '@/components/events/EventSummary';
 import {
@@ -68,12 +68,11 @@ export function SignupsTab({ header, selectedEventId, onSelect }: SignupsTabProp
 
   return (
     <PagedList
-      query={eventId ? detailQuery : eventsQuery}
+      query={{ ...(eventId ? detailQuery : eventsQuery), refetch: refreshPortal }}
       items={detailQuery.data?.signups ?? []}
       isGrouped
       getKey={(signup) => signup.id}
       renderItem={(signup, index) => <SignupRow signup={signup} index={index} />}
-      onRefresh={() => invalidateResources('events', 'portal')}
       header={
         <>
           {header}
