@@ -6,9 +6,24 @@ import type { Player } from './player.ts';
 import { PLAYER_COLUMNS, PLAYER_TABLES, toPlayer, type PlayerRow } from './playerRows.ts';
 import type { Filters } from './suggestionSchemas.ts';
 
-const SELECT_PLAYERS_IN_BOX = `
-  SELECT ${PLAYER_COLUMNS} FROM ${PLAYER_TABLES}
-  WHERE lat BETWEEN $2 AND $3 AND (lon BETWEEN $4 AND $5 OR lon BETWEEN $6 AND $7)`;
+const IS_IN_BOX = 'lat BETWEEN $2 AND $3 AND (lon BETWEEN $4 AND $5 OR lon BETWEEN $6 AND $7)';
+const SELECT_PLAYERS_IN_BOX = `SELECT ${PLAYER_COLUMNS} FROM ${PLAYER_TABLES} WHERE ${IS_IN_BOX}`;
+
+/** The condition of each filter, given the placeholder of its value. */
+const FILTER_CONDITIONS: [keyof Filters, (placeholder: string) => string][] = [
+  ['style', (placeholder): string => `style = ${placeholder}`],
+  ['coaching', (placeholder): string => `coaching = ${placeholder}`],
+  ['side', (placeholder): string => `side = ${placeholder}`],
+  ['clubId', (placeholder): string => `${placeholder} = ANY (club_ids)`],
+  [
+    'courtType',
+    // Uncorrelated, so that it runs as hash joins and not as one scan of courts per player.
+    (placeholder): string => `user_id IN (
+      SELECT user_id FROM (SELECT user_id, unnest(club_ids) AS club_id FROM profiles WHERE ${IS_IN_BOX}) preference
+      WHERE club_id IN (SELECT club_id FROM courts WHERE type = ${placeholder})
+    )`,
+  ],
+];
 
 function getBoxValues(box: BoundingBox): number[] {
   const wrappedBox = wrapBox(box);
@@ -33,24 +48,14 @@ export async function findFilteredCandidates(
   filters: Filters,
   now: Date,
 ): Promise<Player[]> {
-  const { rows } = await db.query<PlayerRow>(
-    `${SELECT_PLAYERS_IN_BOX}
-       AND availability_mask & $8 <> 0
-       AND ($9::text IS NULL OR style = $9)
-       AND ($10::text IS NULL OR coaching = $10)
-       AND ($11::text IS NULL OR side = $11)
-       AND ($12::uuid IS NULL OR $12 = ANY (club_ids))
-       AND ($13::text IS NULL OR EXISTS (SELECT FROM courts WHERE club_id = ANY (club_ids) AND type = $13))`,
-    [
-      now,
-      ...getBoxValues(getBoxAround(viewer, viewer.maxDistanceKm)),
-      getFilterMask(viewer, filters),
-      filters.style,
-      filters.coaching,
-      filters.side,
-      filters.clubId,
-      filters.courtType,
-    ],
-  );
+  const box = getBoxAround(viewer, viewer.maxDistanceKm);
+  const values: unknown[] = [now, ...getBoxValues(box), getFilterMask(viewer, filters)];
+  let text = `${SELECT_PLAYERS_IN_BOX} AND availability_mask & $${values.length} <> 0`;
+  for (const [name, getCondition] of FILTER_CONDITIONS) {
+    if (filters[name] === undefined) continue;
+    values.push(filters[name]);
+    text += ` AND ${getCondition(`$${values.length}`)}`;
+  }
+  const { rows } = await db.query<PlayerRow>(text, values);
   return rows.map(toPlayer);
 }

@@ -1,6 +1,12 @@
 import type { Database } from '../db/pool.ts';
 import type { BoundingBox } from './geography.ts';
-import { PLAYER_STATUS, PLAYER_TABLES, RELATIONS_COLUMN, type RelationRows } from './playerRows.ts';
+import {
+  CURRENT_RELATIONS,
+  PLAYER_STATUS,
+  PLAYER_TABLES,
+  RELATIONS_AGGREGATE,
+  type RelationRows,
+} from './playerRows.ts';
 
 /** The side of a region. One region and its margin are in memory at a time. */
 const REGION_SIZE_DEGREES = 2;
@@ -25,8 +31,10 @@ const FROM_DUE_VIEWERS = `
   FROM ${PLAYER_TABLES}
   JOIN json_each_text($2) AS zone (time_zone, date) USING (time_zone)
   LEFT JOIN suggestion_lists USING (user_id)
-  WHERE ${PLAYER_STATUS} IN ('active', 'inactive')
+  WHERE ${PLAYER_STATUS} NOT IN ('paused', 'suspended')
     AND ($3 OR suggestion_lists.date IS NULL OR suggestion_lists.date < zone.date::date)`;
+
+const IS_IN_REGION = 'lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7';
 
 export async function findTimeZones(db: Database): Promise<string[]> {
   const { rows } = await db.query<{ timeZone: string }>('SELECT DISTINCT time_zone AS "timeZone" FROM users');
@@ -50,9 +58,16 @@ export async function findDueViewers(
   region: BoundingBox,
 ): Promise<Map<string, DueViewer>> {
   const { rows } = await db.query<DueViewer>(
-    `SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm", ${RELATIONS_COLUMN},
-       push_token IS NOT NULL AND notifications_enabled AS "acceptsPush"
-     ${FROM_DUE_VIEWERS} AND lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7`,
+    `SELECT due.*, relations
+     FROM (
+       SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm",
+         push_token IS NOT NULL AND notifications_enabled AS "acceptsPush"
+       ${FROM_DUE_VIEWERS} AND ${IS_IN_REGION}
+     ) due LEFT JOIN (
+       SELECT viewer_id AS id, ${RELATIONS_AGGREGATE} AS relations
+       FROM ${CURRENT_RELATIONS} JOIN profiles ON user_id = viewer_id
+       WHERE ${IS_IN_REGION} GROUP BY viewer_id
+     ) related USING (id)`,
     [scope.now, scope.datesByTimeZone, scope.isForced, region.south, region.north, region.west, region.east],
   );
   return new Map(rows.map((row) => [row.id, row]));

@@ -1,14 +1,20 @@
-import moment from 'moment-timezone';
+import moment, { type MomentZone } from 'moment-timezone';
 
 const DAILY_RUN_HOUR = 5;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** Returns a Date whose UTC fields are the wall-clock time in `timeZone`. Cheaper than a moment, on a hot path. */
+function getWallClock(now: Date, timeZone: string): Date {
+  const minutesBehindUtc = (moment.tz.zone(timeZone) as MomentZone).utcOffset(now.getTime());
+  return new Date(now.getTime() - minutesBehindUtc * MINUTE_MS);
+}
 
 export function isAfterDailyRunHour(now: Date, timeZone: string): boolean {
-  return moment.tz(now, timeZone).hour() >= DAILY_RUN_HOUR;
+  return getWallClock(now, timeZone).getUTCHours() >= DAILY_RUN_HOUR;
 }
 
 /** Returns the local date of the latest 05:00 in `timeZone`. A list with an earlier date is out of date. */
 export function getListDate(now: Date, timeZone: string): string {
-  const localTime = moment.tz(now, timeZone);
-  if (localTime.hour() < DAILY_RUN_HOUR) localTime.subtract(1, 'day');
-  return localTime.format('YYYY-MM-DD');
+  return new Date(getWallClock(now, timeZone).getTime() - DAILY_RUN_HOUR * HOUR_MS).toISOString().slice(0, 10);
 }

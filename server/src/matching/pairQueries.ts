@@ -4,9 +4,10 @@ import { getOpenInvitesColumn, type OpenInvite } from '../invites/openInvites.ts
 import type { Coordinates } from './geography.ts';
 import type { Player, Viewer } from './player.ts';
 import {
+  CURRENT_RELATIONS,
   PLAYER_COLUMNS,
   PLAYER_TABLES,
-  RELATIONS_COLUMN,
+  RELATIONS_AGGREGATE,
   toPlayer,
   toRelations,
   type PlayerRow,
@@ -43,8 +44,9 @@ type PairsRow = PlayerRow &
 const IS_PREMIUM_COLUMN = `
   EXISTS (SELECT FROM premium_entitlements WHERE user_id = profiles.user_id AND expires_at > $1) AS "isPremium"`;
 
-const SELECT_PAIRS = `
-  SELECT ${PLAYER_COLUMNS}, ${RELATIONS_COLUMN}, ${IS_PREMIUM_COLUMN},
+const SELECT_PAIRS_ROW = `
+  SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN},
+    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE viewer_id = $2) AS relations,
     max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
     (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = $2) AS counter,
     ${getOpenInvitesColumn('$2', '$1')} AS "openInvites",
@@ -58,6 +60,9 @@ const SELECT_PAIRS = `
     ) AS candidates
   FROM ${PLAYER_TABLES} LEFT JOIN suggestion_lists USING (user_id)
   WHERE profiles.user_id = $2`;
+
+// One JSON field costs the driver less than twenty typed ones.
+const SELECT_PAIRS = `SELECT row_to_json(pairs) AS json FROM (${SELECT_PAIRS_ROW}) pairs`;
 
 function toDetailedCandidate(row: CandidateRow): DetailedCandidate {
   return Object.assign(toPlayer(row), { displayName: row.displayName, clubIds: row.clubIds, isPremium: row.isPremium });
@@ -80,7 +85,8 @@ export async function findPairs(
   now: Date,
 ): Promise<Pairs | null> {
   const values = [now, viewerId, candidateIds === 'stored' ? null : candidateIds];
-  const [row] = (await db.query<PairsRow>({ name: 'find_pairs', text: SELECT_PAIRS, values })).rows;
+  const { rows } = await db.query<{ json: PairsRow }>({ name: 'find_pairs', text: SELECT_PAIRS, values });
+  const row = rows[0]?.json;
   if (!row) return null;
   return { viewer: toDetailedViewer(row), candidates: (row.candidates ?? []).map(toDetailedCandidate) };
 }

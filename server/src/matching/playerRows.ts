@@ -49,15 +49,15 @@ export function toPlayer(row: PlayerRow): Player {
 
 const DECLINE_INTERVAL = `interval '${DECLINE_EXCLUSION_DAYS * 24} hours'`;
 
-/** The current relations of the `profiles` row, in ascending precedence. NULL when there is none. */
-export const RELATIONS_COLUMN = `(
-  SELECT json_agg(
-    json_build_object('candidateId', candidate_id, 'type', type, 'until', started_at + ${DECLINE_INTERVAL})
-    ORDER BY precedence, started_at
-  )
-  FROM relations
-  WHERE viewer_id = profiles.user_id AND (started_at IS NULL OR started_at > $1::timestamptz - ${DECLINE_INTERVAL})
-) AS relations`;
+export const CURRENT_RELATIONS = `(
+  SELECT * FROM relations WHERE started_at IS NULL OR started_at > $1::timestamptz - ${DECLINE_INTERVAL}
+) current_relations`;
+
+/** Aggregates one viewer's `CURRENT_RELATIONS` in ascending precedence. NULL when there is none. */
+export const RELATIONS_AGGREGATE = `json_agg(
+  json_build_object('candidateId', candidate_id, 'type', type, 'until', started_at + ${DECLINE_INTERVAL})
+  ORDER BY precedence, started_at
+)`;
 
 export type RelationRows = (Relation & { candidateId: string })[] | null;
 
