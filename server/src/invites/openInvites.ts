@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { type Database, getOnlyRow } from '../db/pool.ts';
 import {
   getDirectionExpression,
   getParticipantCondition,
@@ -37,13 +36,4 @@ export function getOpenInvitesColumn(userIdSql: string, nowSql: string): string 
     ), '[]')
     FROM invites WHERE ${getParticipantCondition(userIdSql)} AND ${getOpenInviteCondition(nowSql)}
   )`;
-}
-
-/** Returns one open invite per partner id: the pending one, otherwise the earliest match. */
-export async function getOpenInvites(db: Database, userId: string, now: Date): Promise<Map<string, OpenInvite>> {
-  const result = await db.query<{ invites: OpenInvite[] }>(`SELECT ${getOpenInvitesColumn('$1', '$2')} AS invites`, [
-    userId,
-    now,
-  ]);
-  return new Map(getOnlyRow(result).invites.map((invite) => [invite.partnerId, invite]));
 }

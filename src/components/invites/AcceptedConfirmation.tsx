@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '@/api/invites';
-import { Button, Confirmation, Row, Stack, Text } from '@/components/ui';
+import { Confirmation, IconButton, Row, Stack, Text } from '@/components/ui';
 
 import { useMatchActions } from './useMatchActions';
 import { useMatchLabels } from './useMatchLabels';
@@ -38,15 +38,9 @@ export function AcceptedConfirmation({ invite, isVisible, onClose }: AcceptedCon
             {venue}
           </Text>
         </Stack>
-        <Row wrap justify="center">
-          <Button
-            size="sm"
-            variant="onPrimary"
-            icon="calendar"
-            label={t('match.addToCalendar')}
-            onPress={addToCalendar}
-          />
-          <Button size="sm" variant="onPrimary" icon="share-outline" label={t('match.share')} onPress={shareMatch} />
+        <Row gap="md">
+          <IconButton variant="onPrimary" icon="calendar" label={t('match.addToCalendar')} onPress={addToCalendar} />
+          <IconButton variant="onPrimary" icon="share-outline" label={t('match.share')} onPress={shareMatch} />
         </Row>
       </Stack>
     </Confirmation>
