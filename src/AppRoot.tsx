@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { useLanguageSync } from '@/i18n/useLanguage';
@@ -11,6 +11,9 @@ import type { Services } from '@/services/types';
 import { fontAssets } from '@/theme';
 
 import { routeContext } from './routeContext';
+
+// ExpoRoot rebuilds its route tree on every render, which remounts every screen and discards typed input.
+const Router = memo(ExpoRoot);
 
 interface AppRootProps {
   services: Services;
@@ -30,7 +33,7 @@ export function AppRoot({ services, children }: AppRootProps): ReactElement | nu
   if (!isReady) return null;
   return (
     <AppProviders services={services}>
-      <ExpoRoot context={routeContext} />
+      <Router context={routeContext} />
       {children}
     </AppProviders>
   );

@@ -27,8 +27,11 @@ export function blockApi(page: Page) {
 }
 
 /** Switches the network off or on. The app can be reloaded while it is off, as a phone app can be restarted. */
-export function setOffline(page: Page, isOffline: boolean) {
-  return page.context().setOffline(isOffline);
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  await page.waitForFunction((isOnline) => navigator.onLine === isOnline, !isOffline);
+  // NetInfo listens only to this event, which the emulation does not always fire.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }
 
 /** Waits until the stored query cache contains `text`, so that it survives a reload. */

@@ -6,7 +6,7 @@ import { updatePreferences } from '@/store/preferences';
 import { startSession } from '@/store/session';
 
 import { buildSuggestion } from '../discover/fixtures';
-import { apiError, buildMe, device, getRequests, mockApi, pendingResponse, timeoutError } from '../support';
+import { apiError, buildMe, device, getRequests, mockApi, pendingResponse, setOffline, timeoutError } from '../support';
 import { renderApp, restartApp } from '../support/renderApp';
 
 const findTodayHeading = () => screen.findByRole('heading', { name: /, Ana$/ });
@@ -29,6 +29,16 @@ it('opens onboarding for an account without a profile', async () => {
   renderApp();
 
   expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+});
+
+it('keeps typed input when the phone goes offline', async () => {
+  renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Continue with email' }));
+  fireEvent.changeText(await screen.findByLabelText(/^Email/), 'ana@example.com');
+
+  setOffline(true);
+
+  expect(screen.getByDisplayValue('ana@example.com')).toBeOnTheScreen();
 });
 
 it('returns to Welcome when the stored token is refused', async () => {
