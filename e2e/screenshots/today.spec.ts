@@ -2,19 +2,25 @@ import { expect, setOffline, test } from '../support';
 
 const ALEX = 'alex@dupla.example';
 
-test('today', async ({ signIn, openApp, capture }) => {
+test('today', async ({ signIn, openApp, capture, t }) => {
   const page = await openApp(await signIn(ALEX));
   await expect(page.getByTestId('suggestion-card').first()).toBeVisible();
   await capture(page, 'today');
   await capture(page, 'today-full', { isFullHeight: true });
   await setOffline(page, true);
+  await expect(page.getByText(t('ui:offline.bannerHint'))).toBeVisible();
   await capture(page, 'today-offline');
 });
 
-test('today with the next match', async ({ signIn, openApp, capture }) => {
-  const page = await openApp(await signIn('diego@dupla.example'));
+test('today with a result to enter', async ({ signIn, openApp, sql, capture, t }) => {
+  const diego = await signIn('diego@dupla.example');
+  await sql("UPDATE invites SET slot_start = now() - interval '3 hours' WHERE from_id = $1 AND slot_start > now()", [
+    diego.id,
+  ]);
+  const page = await openApp(await signIn(ALEX));
+  await expect(page.getByText(t('results:prompt.enter.title'))).toBeVisible();
   await expect(page.getByTestId('suggestion-card').first()).toBeVisible();
-  await capture(page, 'today-next-match');
+  await capture(page, 'today-result-prompt');
 });
 
 test('today with Premium', async ({ signIn, openApp, capture }) => {

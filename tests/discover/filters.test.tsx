@@ -4,6 +4,7 @@ import FiltersScreen from '@/app/(main)/filters';
 import TodayScreen from '@/app/(main)/index';
 import { saveFilters, useFiltersStore } from '@/store/filters';
 
+import { mockSummary } from '../invites/fixtures';
 import {
   apiError,
   buildMe,
@@ -14,7 +15,7 @@ import {
   renderScreen,
   TEST_CLUB,
 } from '../support';
-import { buildSuggestion, mockInviteSummary, mockSuggestions } from './fixtures';
+import { buildSuggestion, mockSuggestions } from './fixtures';
 
 const PREMIUM_ME = buildMe({ plan: 'premium', premiumSource: 'store' });
 
@@ -23,7 +24,7 @@ const pressButton = async (name: string | RegExp) => fireEvent.press(await scree
 const pressRadio = async (name: string) => fireEvent.press(await screen.findByRole('radio', { name }));
 
 beforeEach(() => {
-  mockInviteSummary();
+  mockSummary();
   mockSuggestions(buildSuggestion());
 });
 

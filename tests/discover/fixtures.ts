@@ -57,14 +57,3 @@ export function buildPartnerDetail(overrides: Partial<PartnerDetail> = {}): Part
 export function mockSuggestions(...suggestions: Suggestion[]) {
   mockApi('GET /suggestions', { suggestions, remainingInviteCount: 3 });
 }
-
-export function mockInviteSummary(overrides: Partial<Schemas['InviteSummary']> = {}) {
-  mockApi('GET /invites/summary', {
-    nextMatch: null,
-    waitingInviteCount: 0,
-    unreadMessageCount: 0,
-    remainingInviteCount: 3,
-    dailyInviteLimit: 3,
-    ...overrides,
-  });
-}

@@ -2,15 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import PartnerScreen from '@/app/(main)/partners/[id]';
 
+import { buildOptions, mockSummary } from '../invites/fixtures';
 import { apiError, getCurrentUrl, getRequests, mockApi, networkError, pendingResponse, renderScreen } from '../support';
-import { buildPartnerDetail, buildSuggestion, mockInviteSummary, mockSuggestions } from './fixtures';
+import { buildPartnerDetail, buildSuggestion, mockSuggestions } from './fixtures';
 
 const renderPartner = (url = '/partners/marta') => renderScreen(<PartnerScreen />, { route: 'partners/[id]', url });
 
 beforeEach(() => {
-  mockInviteSummary();
+  mockSummary();
   mockSuggestions(buildSuggestion());
   mockApi('GET /partners/marta', buildPartnerDetail());
+  mockApi('GET /partners/marta/invite-options', buildOptions());
 });
 
 it('shows six bars whose points add up to the score', async () => {
@@ -119,4 +121,38 @@ it('stays open and says why when "Not interested" fails', async () => {
 
   expect(await screen.findByText(/reach Dupla/)).toBeOnTheScreen();
   expect(getCurrentUrl()).toBe('/partners/marta');
+});
+
+it('opens the invite sheet from Invite', async () => {
+  renderPartner();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Invite' }));
+
+  expect(await screen.findByText('Invite Marta')).toBeOnTheScreen();
+});
+
+it('opens with the invite sheet when the link asks for it', async () => {
+  renderPartner('/partners/marta?invite=1');
+
+  expect(await screen.findByText('Invite Marta')).toBeOnTheScreen();
+});
+
+it('opens the Paywall from Invite when none are left', async () => {
+  mockSummary({ remainingInviteCount: 0 });
+  renderPartner();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Invite' }));
+
+  await waitFor(() => expect(getCurrentUrl()).toBe('/paywall?reason=invite_limit'));
+});
+
+it('closes after the partner is blocked from the menu', async () => {
+  mockApi('PUT /blocks/marta');
+  renderPartner();
+  fireEvent.press(await screen.findByRole('button', { name: 'More options' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Block Marta' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+
+  await waitFor(() => expect(getCurrentUrl()).toBe('/'));
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isConnectionError } from '@/api/errors';
 import { useMe } from '@/api/me';
 import { invalidateResources } from '@/api/queryClient';
 import { useSuggestions } from '@/api/suggestions';
@@ -13,7 +14,7 @@ import { SuggestionsHeading } from '@/components/today/SuggestionsHeading';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { TodayHero } from '@/components/today/TodayHero';
 import { useInviteOptionsPrefetch } from '@/components/today/useInviteOptionsPrefetch';
-import { PagedList, RiseIn, Screen, SkeletonCards, Stack } from '@/components/ui';
+import { ErrorNotice, PagedList, RiseIn, Screen, SkeletonCards, Stack } from '@/components/ui';
 
 function refreshToday(): Promise<void> {
   return invalidateResources('me', 'suggestions', 'invites', 'results');
@@ -23,6 +24,8 @@ export default function TodayScreen(): ReactElement {
   const me = useMe().data;
   const query = useSuggestions();
   const suggestions = query.data?.suggestions ?? [];
+  // The list itself reports an error without data, and the Offline banner a connection error.
+  const refreshError = query.data && !isConnectionError(query.error) ? query.error : null;
   const header = me ? <TodayHeader me={me} /> : null;
   useInviteOptionsPrefetch(query.data?.suggestions);
 
@@ -54,6 +57,7 @@ export default function TodayScreen(): ReactElement {
               <SuggestionsHeading />
               <FilterBar />
             </Stack>
+            <ErrorNotice error={refreshError} onRetry={() => void query.refetch()} />
           </>
         }
         footer={suggestions.length > 0 && <SuggestionsFooter />}

@@ -17,7 +17,7 @@ export function FactorBreakdown({ compatibility: { score, factors, reasons } }: 
 
   return (
     <Stack gap="md">
-      <Row wrap justify="space-between">
+      <Row wrap gap="xxs" justify="space-between">
         <Text role="heading" variant="subheading">
           {t('breakdown.title', { score })}
         </Text>

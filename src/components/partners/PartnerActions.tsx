@@ -2,25 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@/api/types';
+import type { PartnerCard } from '@/api/partners';
 import { BottomBar, Button, Row } from '@/components/ui';
 
 import { DismissButton } from './DismissButton';
 import type { InviteState } from './useInviteState';
 
 type PartnerActionsProps = {
-  partner: Schemas['Partner'];
+  card: PartnerCard;
   inviteState: InviteState | null;
   canInvite: boolean;
   onInvite: () => void;
 };
 
-export function PartnerActions({
-  partner,
-  inviteState,
-  canInvite,
-  onInvite,
-}: PartnerActionsProps): ReactElement | null {
+export function PartnerActions({ card, inviteState, canInvite, onInvite }: PartnerActionsProps): ReactElement | null {
   const { t } = useTranslation('partners');
 
   if (inviteState === 'queued' || inviteState === 'outgoing' || inviteState === 'incoming') {
@@ -31,17 +26,23 @@ export function PartnerActions({
       </BottomBar>
     );
   }
+  if (inviteState === 'accepted') {
+    const openChat = (): void => router.push(`/chat/${card.openInvite?.id}`);
+    return (
+      <BottomBar>
+        <Row>
+          {canInvite && <Button flex variant="secondary" label={t('inviteAgain')} onPress={onInvite} />}
+          <Button flex icon="chatbubble" label={t('inviteStates.accepted.action')} onPress={openChat} />
+        </Row>
+      </BottomBar>
+    );
+  }
   if (!canInvite) return null;
   return (
     <BottomBar>
       <Row>
-        {inviteState !== 'accepted' && <DismissButton partner={partner} />}
-        <Button
-          flex
-          icon="paper-plane"
-          label={t(inviteState === 'accepted' ? 'inviteAgain' : 'invite')}
-          onPress={onInvite}
-        />
+        <DismissButton partner={card.partner} />
+        <Button flex icon="paper-plane" label={t('invite')} onPress={onInvite} />
       </Row>
     </BottomBar>
   );

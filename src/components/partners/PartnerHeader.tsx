@@ -3,18 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { PartnerCard, PartnerDetail } from '@/api/partners';
-import {
-  Avatar,
-  HeroHeader,
-  IconButton,
-  IconText,
-  Row,
-  ScoreRing,
-  Stack,
-  Text,
-  usePlayerLabels,
-} from '@/components/ui';
+import { Avatar, HeroHeader, IconButton, Row, ScoreRing, Stack, Text, usePlayerLabels } from '@/components/ui';
 import { maxFontScales } from '@/theme';
+
+import { ReputationLine } from './ReputationLine';
 
 // Past these two limits, a name would break inside a word between the avatar and the ring.
 const MIN_WIDTH_WITH_AVATAR = 360;
@@ -31,7 +23,6 @@ export function PartnerHeader({ card: { partner, score }, reputation, onOpenMenu
   const { getLevelLabel, getPlayLabel } = usePlayerLabels();
   const { width } = useWindowDimensions();
   const nameVariant = partner.firstName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
-  const isVerified = reputation !== undefined && reputation.matchCount > 0;
 
   return (
     <HeroHeader
@@ -46,16 +37,7 @@ export function PartnerHeader({ card: { partner, score }, reputation, onOpenMenu
           <Text variant="caption" color="onPrimarySecondary">
             {getLevelLabel(partner.level)} · {getPlayLabel(partner)}
           </Text>
-          {reputation && (
-            <IconText
-              icon={isVerified ? 'shield-checkmark' : 'person-circle'}
-              text={
-                isVerified ? t('reputation.matches', { count: reputation.matchCount }) : t('reputation.selfAssessed')
-              }
-              color="onPrimarySecondary"
-              iconColor={isVerified ? 'highlight' : 'onPrimarySecondary'}
-            />
-          )}
+          <ReputationLine reputation={reputation} />
         </Stack>
         <ScoreRing size="lg" score={score} isOnPrimary />
       </Row>

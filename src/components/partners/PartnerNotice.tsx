@@ -2,29 +2,28 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PartnerCard, PartnerDetail } from '@/api/partners';
+import type { PartnerDetail } from '@/api/partners';
 import { Notice } from '@/components/ui';
 
 import { INVITE_STATE_APPEARANCES, type InviteState } from './useInviteState';
 
-type PartnerNoticeProps = { card: PartnerCard; detail: PartnerDetail | undefined; inviteState: InviteState | null };
+type PartnerNoticeProps = { name: string; detail: PartnerDetail | undefined; inviteState: InviteState | null };
 
 /** States the pair's open invite or, without one, why the partner cannot be invited. */
-export function PartnerNotice({ card, detail, inviteState }: PartnerNoticeProps): ReactElement | null {
-  const { t } = useTranslation(['partners', 'resolution']);
-  const name = card.partner.firstName;
+export function PartnerNotice({ name, detail, inviteState }: PartnerNoticeProps): ReactElement | null {
+  const { t } = useTranslation('partners');
 
   if (inviteState) {
-    const path = inviteState === 'accepted' ? `/chat/${card.openInvite?.id}` : '/invites?tab=outgoing';
-    const hasLink = inviteState === 'accepted' || inviteState === 'refused';
+    const refusalAction = {
+      label: t('inviteStates.refused.action'),
+      onPress: () => router.push('/invites?tab=outgoing'),
+    };
     return (
       <Notice
         {...INVITE_STATE_APPEARANCES[inviteState]}
         title={t(`inviteStates.${inviteState}.label`)}
         message={t(`inviteStates.${inviteState}.message`, { name })}
-        action={
-          hasLink ? { label: t(`inviteStates.${inviteState}.action`), onPress: () => router.push(path) } : undefined
-        }
+        action={inviteState === 'refused' ? refusalAction : undefined}
       />
     );
   }

@@ -41,7 +41,7 @@ export function PartnerProfile({ card, detail, startsWithInvite }: PartnerProfil
       hero={<PartnerHeader card={card} reputation={detail?.reputation} onOpenMenu={() => setOpenSheet('menu')} />}
       footer={
         <PartnerActions
-          partner={card.partner}
+          card={card}
           inviteState={inviteState}
           canInvite={canInvite}
           onInvite={() => setOpenSheet('invite')}
@@ -49,7 +49,7 @@ export function PartnerProfile({ card, detail, startsWithInvite }: PartnerProfil
       }
       onRefresh={() => invalidateResources('partners', 'suggestions')}
     >
-      <PartnerNotice card={card} detail={detail} inviteState={inviteState} />
+      <PartnerNotice name={card.partner.firstName} detail={detail} inviteState={inviteState} />
       <Card>
         <FactorBreakdown compatibility={card} />
       </Card>

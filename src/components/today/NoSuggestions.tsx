@@ -8,7 +8,7 @@ import { hasFilters } from '@/lib/filters';
 import { clearFilters } from '@/store/filters';
 
 export function NoSuggestions(): ReactElement {
-  const { t } = useTranslation(['today', 'filters']);
+  const { t } = useTranslation('today');
   const isFiltered = hasFilters(useActiveFilters());
 
   if (isFiltered) {
@@ -16,7 +16,6 @@ export function NoSuggestions(): ReactElement {
       <EmptyState
         icon="options"
         title={t('filteredOut.title')}
-        message={t('filteredOut.message')}
         action={{ label: t('filteredOut.action'), onPress: clearFilters }}
       />
     );
@@ -25,7 +24,6 @@ export function NoSuggestions(): ReactElement {
     <EmptyState
       icon="search"
       title={t('empty.title')}
-      message={t('empty.message')}
       action={{ label: t('empty.action'), onPress: () => router.push('/resolution') }}
     />
   );
