@@ -9,5 +9,5 @@ export function CenteredBody({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
 });

@@ -25,7 +25,7 @@ export function ChatHeader({ invite }: { invite: Invite }): ReactElement {
     <>
       <ScreenHeader
         title={name}
-        subtitle={partner ? `${getLevelLabel(partner.level)} · ${t(`player:sideLabels.${partner.side}`)}` : undefined}
+        subtitle={partner ? `${getLevelLabel(partner.level)} · ${t(`player:sides.${partner.side}`)}` : undefined}
         leading={<Avatar size="sm" id={invite.partnerId} name={partner && name} />}
         trailing={
           partner && (

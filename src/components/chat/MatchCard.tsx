@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Invite } from '@/api/invites';
+import { InviteStatusTag } from '@/components/invites/InviteStatusTag';
+import { useCurrentTime } from '@/components/invites/useCurrentTime';
 import { useMatchActions } from '@/components/invites/useMatchActions';
 import { useMatchLabels } from '@/components/invites/useMatchLabels';
-import { Card, DateTile, IconButton, Row, Stack, Tag, Text } from '@/components/ui';
+import { Card, DateTile, IconButton, Row, Stack, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { spacing } from '@/theme';
 
@@ -30,7 +32,7 @@ function MatchAction({ invite }: { invite: Invite }): ReactElement {
 }
 
 export function MatchCard({ invite }: { invite: Invite }): ReactElement {
-  const { t } = useTranslation('invites');
+  const nowMs = useCurrentTime();
   const { formatWeekday, formatMonth, formatDayOfMonth, formatTime, getTimeZoneLabel } = useDateFormat();
   const { venue } = useMatchLabels(invite);
   const { status, slotStart, slotEnd } = invite;
@@ -52,7 +54,7 @@ export function MatchCard({ invite }: { invite: Invite }): ReactElement {
             <Text variant="subheading" style={styles.time}>
               {`${formatTime(slotStart, timeZone)} – ${formatTime(slotEnd, timeZone)}`}
             </Text>
-            {!isAgreed && <Tag tone={status === 'pending' ? 'premium' : 'neutral'} label={t(`statuses.${status}`)} />}
+            {!isAgreed && <InviteStatusTag invite={invite} nowMs={nowMs} />}
           </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {[getTimeZoneLabel(slotStart, timeZone), venue].filter(Boolean).join(' · ')}
