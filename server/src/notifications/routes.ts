@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { runTransaction } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { assignPushToken, clearPushToken } from './pushTokenQueries.ts';
+import { assignPushToken } from './pushTokenQueries.ts';
 
 const pushTokenSchema = z.object({
   token: z.string().regex(/^[!-~]{1,512}$/, 'expected 1 to 512 printable ASCII characters without spaces'),
@@ -18,11 +18,5 @@ export const notificationRoutes: Route[] = [
       if (!dependencies.pushSender) throw new ApiError('push_unavailable', 'the server has no push sender');
       await runTransaction(pool, (client) => assignPushToken(client, userId, body.token));
     },
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/me/push-token',
-    summary: 'Erase the push token',
-    handle: ({ pool, userId }) => clearPushToken(pool, userId),
   }),
 ];

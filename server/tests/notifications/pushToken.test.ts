@@ -19,11 +19,11 @@ it('moves a token to the account that stored it last', async () => {
   expect(await getStoredTokens()).toEqual([{ id: secondUser.id, token: 'phone' }]);
 });
 
-it('erases the token', async () => {
+it('erases the token at sign-out', async () => {
   const user = await createTestUser(server);
   await user.api.put('/me/push-token').send({ token: 'phone' }).expect(204);
 
-  await user.api.delete('/me/push-token');
+  await user.api.delete('/auth/session');
 
   expect(await getStoredTokens()).toEqual([]);
 });
