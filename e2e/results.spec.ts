@@ -35,6 +35,17 @@ test('a result entered offline is sent on reconnect', async ({ town, sql, openAp
   await expect(page.getByText('From 150 to 162')).toBeVisible();
 });
 
+test('a typed score survives the loss of the connection', async ({ town, sql, openApp }) => {
+  const { ana, inviteId } = await createStartedMatch(town, sql);
+  const page = await openApp(ana, `/result/${inviteId}`);
+  await typeScore(page, '6-3 6-4');
+
+  await setOffline(page, true);
+
+  await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
+  await expect(page.getByText('Won 6-3 6-4')).toBeVisible();
+});
+
 test('"We didn’t play" closes the match without a level change', async ({ town, sql, openApp }) => {
   const { ana, inviteId } = await createStartedMatch(town, sql);
   const page = await openApp(ana, `/result/${inviteId}`);

@@ -140,6 +140,17 @@ describe('the confirmation', () => {
     expect(screen.getAllByText(expectedText).at(-1)).toBeOnTheScreen();
   });
 
+  it('gives the current rating when later matches have moved it', async () => {
+    const result = { ...WON_RESULT!, isSubmittedByViewer: false };
+    mockSavedMatch(buildRatedMatch({ starsSource: 'received' }, { result }));
+    await renderResult(buildMatch({ result }), buildMe({ profile: { levelRating: 174 } }));
+    fireEvent.press(screen.getByRole('radio', { name: '3 stars' }));
+
+    await pressSave();
+
+    expect(await screen.findByText(/you’re now at 174/)).toBeOnTheScreen();
+  });
+
   it('returns to Today', async () => {
     mockSavedMatch(buildRatedMatch());
     await renderResult();

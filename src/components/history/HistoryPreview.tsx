@@ -6,7 +6,7 @@ import type { Analytics } from '@/api/history';
 import { BottomBar, Button, Notice, Screen, SectionLabel, Tag } from '@/components/ui';
 import { moment } from '@/lib/moment';
 
-import { LevelCard } from './LevelCard';
+import { LevelTrendCard } from './LevelTrendCard';
 import { WinRateCard } from './WinRateCard';
 
 const EXAMPLE_LEVEL_RATINGS = [150, 162, 158, 170, 166, 162, 178, 186, 182, 198];
@@ -44,7 +44,7 @@ export function HistoryPreview(): ReactElement {
     >
       <Notice tone="premium" icon="lock-closed" title={t('preview.title')} message={t('preview.message')} />
       <SectionLabel label={t('preview.exampleLabel')} />
-      <LevelCard analytics={analytics} />
+      <LevelTrendCard analytics={analytics} />
       <WinRateCard analytics={analytics} />
     </Screen>
   );

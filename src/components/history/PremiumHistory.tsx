@@ -12,7 +12,7 @@ import { sizes } from '@/theme';
 
 import { HistoryPreview } from './HistoryPreview';
 import { HistoryRow } from './HistoryRow';
-import { LevelCard } from './LevelCard';
+import { LevelTrendCard } from './LevelTrendCard';
 import { CHART_HEIGHT } from './LevelChart';
 import { MatchSheet } from './MatchSheet';
 import { WinRateCard } from './WinRateCard';
@@ -26,7 +26,7 @@ function AnalyticsSection({ hasListFailed }: { hasListFailed: boolean }): ReactE
     const { matchCount } = analytics.overall;
     return (
       <>
-        <LevelCard analytics={analytics} />
+        <LevelTrendCard analytics={analytics} />
         {matchCount > 0 && <WinRateCard analytics={analytics} />}
         {matchCount > 0 && <SectionLabel label={t('matches.heading', { count: matchCount })} />}
       </>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMe } from '@/api/me';
 import type { LevelChange, Match } from '@/api/results';
 import { Card, Confirmation, Icon, Row, Stack, Tag, Text, usePlayerLabels } from '@/components/ui';
 
@@ -46,8 +47,11 @@ export function ResultConfirmation({ match }: { match: Match }): ReactElement | 
   const { t } = useTranslation('results');
   const { getScoreSummary } = useMatchText();
   const [isVisible, setIsVisible] = useState(true);
+  const levelRating = useMe().data?.profile?.levelRating;
   const { result, levelChange } = match;
   if (!result || !levelChange) return null;
+  // A result that the partner entered took effect then, and later adjustments may have followed it.
+  const hasLaterChanges = !result.isSubmittedByViewer && levelRating !== levelChange.levelRatingAfter;
 
   function closeConfirmation(): void {
     setIsVisible(false);
@@ -68,6 +72,11 @@ export function ResultConfirmation({ match }: { match: Match }): ReactElement | 
         <Card>
           <LevelTerms match={match} outcome={result.outcome} change={levelChange} />
         </Card>
+        {hasLaterChanges && (
+          <Text variant="caption" color="onPrimarySecondary" align="center">
+            {t('confirmation.currentRating', { levelRating })}
+          </Text>
+        )}
       </Stack>
     </Confirmation>
   );

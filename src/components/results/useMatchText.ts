@@ -13,11 +13,11 @@ type MatchText = {
 };
 
 export function useMatchText(): MatchText {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'invites']);
   const { formatRelativeDate } = useDateFormat();
 
   function getPartnerName({ partner }: Match): string {
-    return partner.firstName ?? t('deletedPlayer');
+    return partner.firstName ?? t('invites:deletedPlayer');
   }
 
   return {

@@ -36,7 +36,7 @@ function LevelHeadline({ analytics, change }: { analytics: Analytics; change: nu
   );
 }
 
-export function LevelCard({ analytics }: { analytics: Analytics }): ReactElement {
+export function LevelTrendCard({ analytics }: { analytics: Analytics }): ReactElement {
   const { t } = useTranslation('history');
   const { formatDateWithYear } = useDateFormat();
   const { points, levelRating, overall } = analytics;
