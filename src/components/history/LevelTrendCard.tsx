@@ -15,7 +15,7 @@ function LevelHeadline({ analytics, change }: { analytics: Analytics; change: nu
   const next = getNextLevel(analytics.levelRating);
 
   return (
-    <Row align="flex-start" justify="space-between" wrap>
+    <Row align="flex-start">
       <Stack>
         <Text role="heading" variant="overline" color="textSecondary">
           {t('level.heading')}
@@ -26,9 +26,11 @@ function LevelHeadline({ analytics, change }: { analytics: Analytics; change: nu
           {change < 0 && <Tag tone="danger" icon="trending-down" label={formatSignedPoints(change)} />}
         </Row>
       </Stack>
-      <Stack align="flex-end">
-        <Text variant="subheading">{getLevelLabel(analytics.level)}</Text>
-        <Text variant="caption" color="textSecondary">
+      <Stack flex>
+        <Text variant="subheading" align="right">
+          {getLevelLabel(analytics.level)}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="right">
           {next ? t('level.next', { count: next.pointCount, level: t(`player:levels.${next.level}`) }) : t('level.top')}
         </Text>
       </Stack>

@@ -46,5 +46,5 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
 
 const styles = StyleSheet.create({
   plan: { flex: 1, gap: spacing.xxs },
-  heading: { flexGrow: 1, minHeight: sizes.tag },
+  heading: { minHeight: sizes.tag },
 });
