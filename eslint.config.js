@@ -23,6 +23,15 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted. Sort a copy.' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes lacks it.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

@@ -4,7 +4,6 @@ import { fetchTestLogins } from '../devApi';
 import { useFakeSettings } from './settings';
 
 export const fakeLocation: LocationService = {
-  getPermission: async () => (useFakeSettings.getState().location === 'denied' ? 'denied' : 'granted'),
   async requestPosition() {
     const { location: status, position } = useFakeSettings.getState();
     if (status !== 'granted') return { status };

@@ -36,6 +36,5 @@ async function requestPosition(): Promise<PositionOutcome> {
 }
 
 export const location: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPosition,
 };

@@ -69,7 +69,6 @@ export interface AppleSignIn {
 export type PositionOutcome = { status: 'granted'; coordinates: Coordinates } | { status: 'denied' | 'unavailable' };
 
 export interface LocationService {
-  getPermission: () => Promise<PermissionStatus>;
   /** Asks for permission when needed. Coordinates are rounded to 3 decimals. */
   requestPosition: () => Promise<PositionOutcome>;
 }
