@@ -1,15 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { PlayerEvent } from '@/api/events';
 import EventsScreen from '@/app/(main)/events';
 
+import { pressControl } from '../portal/support';
 import { apiError, getCurrentUrl, mockApi, renderScreen, TEST_CLUB } from '../support';
 import { buildEvent, buildEventPage, EVENT_DATE } from './builders';
 
 const mockEvent = (overrides: Partial<PlayerEvent> = {}) =>
   mockApi('GET /events', buildEventPage(buildEvent(overrides)));
 const renderEvents = () => renderScreen(<EventsScreen />, { route: 'events' });
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('Club events', () => {
   it('shows the places left and the level range', async () => {
@@ -48,7 +48,7 @@ describe('Club events', () => {
     mockApi('PUT /events/event-1/signup', () => mockEvent({ isSignedUp: true, signupCount: 6 }));
     renderEvents();
 
-    await pressButton('Sign up: Americano');
+    await pressControl('Sign up: Americano');
 
     expect(await screen.findByText('You’re in')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('Club events', () => {
     });
     renderEvents();
 
-    await pressButton('Sign up: Americano');
+    await pressControl('Sign up: Americano');
 
     expect(await screen.findByText('The last place has just been taken.')).toBeOnTheScreen();
     expect(await screen.findByText('Full')).toBeOnTheScreen();
@@ -72,8 +72,8 @@ describe('Club events', () => {
     mockApi('DELETE /events/event-1/signup', () => mockEvent({ signupCount: 7 }));
     renderEvents();
 
-    await pressButton('Withdraw: Americano');
-    await pressButton('Give up my place');
+    await pressControl('Withdraw: Americano');
+    await pressControl('Give up my place');
 
     expect(await screen.findByText('1 place left')).toBeOnTheScreen();
   });
@@ -82,7 +82,7 @@ describe('Club events', () => {
     mockEvent({ isSignedUp: true });
     const { services } = renderEvents();
 
-    await pressButton('Add to calendar: Americano');
+    await pressControl('Add to calendar: Americano');
 
     expect(services.calendar.addEvent).toHaveBeenCalledWith({
       title: 'Americano',
@@ -98,7 +98,7 @@ describe('Club events', () => {
     renderEvents();
     await screen.findByText('No events coming up');
 
-    await pressButton(/Club portal/);
+    await pressControl(/Club portal/);
 
     await waitFor(() => expect(getCurrentUrl()).toBe('/portal'));
   });

@@ -35,7 +35,7 @@ describe('Members', () => {
 
     await fillField('Search members', 'ines');
 
-    await waitFor(() => expect(screen.queryByText('Diego')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Diego')).not.toBeOnTheScreen());
     expect(screen.getByText('Inés')).toBeOnTheScreen();
   });
 

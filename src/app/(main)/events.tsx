@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { usePlayerEvents, type PlayerEvent } from '@/api/events';
 import { PlayerEventCard } from '@/components/events/PlayerEventCard';
 import { WithdrawSheet } from '@/components/events/WithdrawSheet';
+import { useSheetTarget } from '@/components/forms/useSheetTarget';
 import { PortalRow } from '@/components/portal/PortalRow';
-import { useSheetTarget } from '@/components/portal/useSheetTarget';
 import { EmptyState, PagedList, RowGroup, Screen, SkeletonCards } from '@/components/ui';
 
 export default function EventsScreen(): ReactElement {

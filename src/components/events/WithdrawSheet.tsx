@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWithdraw, type PlayerEvent } from '@/api/events';
-import { DestructiveSheet } from '@/components/portal/DestructiveSheet';
-import type { SheetVisibility } from '@/components/portal/useSheetTarget';
+import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
+import type { SheetVisibility } from '@/components/forms/useSheetTarget';
 
 export function WithdrawSheet({ event, ...sheetProps }: { event: PlayerEvent } & SheetVisibility): ReactElement {
   const { t } = useTranslation('events');

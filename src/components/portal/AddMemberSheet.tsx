@@ -4,11 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAddMember, type Member } from '@/api/portal';
+import { FormTextField } from '@/components/forms/FormTextField';
+import type { SheetVisibility } from '@/components/forms/useSheetTarget';
 import { Button, ErrorNotice, playSuccessHaptic, Sheet, showToast, Text } from '@/components/ui';
 import { MEMBERSHIP_CODE_MAX_LENGTH, membershipCodeFormSchema, type MembershipCodeForm } from '@/lib/portalForms';
-
-import { FormTextField } from './FormTextField';
-import type { SheetVisibility } from './useSheetTarget';
 
 /** A typed code survives closing the sheet, until it has been accepted. */
 export function AddMemberSheet({ isVisible, onClose }: SheetVisibility): ReactElement {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useSendClubRequest, type ClubRequest } from '@/api/portal';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { BottomBar, Button, ErrorNotice, Notice, Screen } from '@/components/ui';
 import { CITY_MAX_LENGTH, CLUB_NAME_MAX_LENGTH } from '@/lib/clubForm';
 import { clubRequestFormSchema, REQUEST_MESSAGE_MAX_LENGTH, type ClubRequestForm } from '@/lib/portalForms';
 
 import { ClubPitch } from './ClubPitch';
-import { FormTextField } from './FormTextField';
 
 export function ClubRequestEditor({ rejectedRequest }: { rejectedRequest?: ClubRequest }): ReactElement {
   const { t } = useTranslation('portal');

@@ -4,11 +4,11 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveCourts, type Court } from '@/api/portal';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { Button, EmptyState, Text } from '@/components/ui';
 import { courtsFormSchema, createNextCourt, MAX_COURT_COUNT, type CourtsForm } from '@/lib/portalForms';
 
 import { CourtCard } from './CourtCard';
-import { EditorScreen } from './EditorScreen';
 
 export function CourtsEditor({ courts }: { courts: Court[] }): ReactElement {
   const { t } = useTranslation(['portal', 'player']);

@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveEvent, type ClubEvent } from '@/api/events';
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { Notice } from '@/components/ui';
 import { createDefaultEventForm, EVENT_TITLE_MAX_LENGTH, eventFormSchema, type EventForm } from '@/lib/eventForm';
 
 import { CapacityField } from './CapacityField';
-import { EditorScreen } from './EditorScreen';
-import { FormTextField } from './FormTextField';
 import { LevelRangeField } from './LevelRangeField';
 import { ScheduleField } from './ScheduleField';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCancelEvent, useClubEvents, type ClubEvent, type EventPeriod } from '@/api/events';
 import { refreshPortal } from '@/api/portal';
+import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
+import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
 import { Chip, ChipRow, EmptyState, PagedList, SkeletonCards } from '@/components/ui';
 
 import { AdminEventCard } from './AdminEventCard';
-import { DestructiveSheet } from './DestructiveSheet';
-import { useSheetTarget, type SheetVisibility } from './useSheetTarget';
 
 const PERIODS: EventPeriod[] = ['upcoming', 'past'];
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { refreshPortal, useMembers, useRemoveMember, type Member } from '@/api/portal';
+import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
+import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
 import { EmptyState, PagedList, SearchField, SectionLabel, Text, useDebouncedValue } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
 
-import { DestructiveSheet } from './DestructiveSheet';
 import { MemberRow } from './MemberRow';
-import { useSheetTarget, type SheetVisibility } from './useSheetTarget';
 
 function RemoveMemberSheet({ member, ...sheetProps }: { member: Member } & SheetVisibility): ReactElement {
   const { t } = useTranslation('portal');

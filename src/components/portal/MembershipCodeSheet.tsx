@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateMembershipCode, type MembershipList } from '@/api/memberships';
+import type { SheetVisibility } from '@/components/forms/useSheetTarget';
 import { Button, ErrorNotice, HeroCard, IconText, Notice, QueryView, Sheet, SkeletonRows, Text } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { moment } from '@/lib/moment';
 import { useServices } from '@/services/context';
-
-import type { SheetVisibility } from './useSheetTarget';
 
 const CODE_GROUP_LENGTH = 4;
 

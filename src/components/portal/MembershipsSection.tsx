@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLeaveClub, useMemberships, type Membership } from '@/api/memberships';
+import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
+import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
 import { ErrorNotice, ListRow, RowGroup, SectionLabel, TextLink } from '@/components/ui';
 
-import { DestructiveSheet } from './DestructiveSheet';
 import { MembershipCodeSheet } from './MembershipCodeSheet';
 import { PortalRow } from './PortalRow';
 import { useJoinDate } from './useJoinDate';
-import { useSheetTarget, type SheetVisibility } from './useSheetTarget';
 
 function MembershipRow({ membership, onLeave }: { membership: Membership; onLeave: () => void }): ReactElement {
   const { t } = useTranslation('portal');

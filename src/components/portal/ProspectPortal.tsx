@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLatestClubRequest } from '@/api/portal';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 
 import { ClubRequestEditor } from './ClubRequestEditor';
 import { ClubRequestStatus } from './ClubRequestStatus';
-import { QueryScreen } from './QueryScreen';
 
 /** The portal of a player who is not a club's admin. */
 export function ProspectPortal(): ReactElement {

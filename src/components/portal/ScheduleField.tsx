@@ -55,7 +55,7 @@ export function ScheduleField({ control, timeZone }: { control: Control<EventFor
           {...startProps}
           mode="date"
           accessibilityLabel={t('eventForm.date')}
-          minimumDate={moment().toDate()}
+          minimumDate={moment.tz(timeZone).startOf('day').toDate()}
         />
         <PickerRow {...startProps} mode="time" accessibilityLabel={t('eventForm.start')} />
         <FieldError message={startState.error && t('errors.event_start_in_past')} />

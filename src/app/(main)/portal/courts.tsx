@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCourts } from '@/api/portal';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { CourtsEditor } from '@/components/portal/CourtsEditor';
-import { QueryScreen } from '@/components/portal/QueryScreen';
 
 export default function CourtsScreen(): ReactElement {
   const { t } = useTranslation('portal');

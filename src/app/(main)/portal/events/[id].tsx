@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEventDetail } from '@/api/events';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { EventEditor } from '@/components/portal/EventEditor';
-import { QueryScreen } from '@/components/portal/QueryScreen';
 
 export default function EditEventScreen(): ReactElement {
   const { t } = useTranslation('portal');

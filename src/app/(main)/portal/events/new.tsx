@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePortalOverview } from '@/api/portal';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { EventEditor } from '@/components/portal/EventEditor';
-import { QueryScreen } from '@/components/portal/QueryScreen';
 
 export default function NewEventScreen(): ReactElement {
   const { t } = useTranslation('portal');

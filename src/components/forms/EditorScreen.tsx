@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
-import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { BottomBar, Button, ErrorNotice, navigateBack, Screen, showToast } from '@/components/ui';
+
+import { DiscardGuard } from './DiscardGuard';
 
 type EditorScreenProps = {
   title: string;
@@ -24,6 +25,7 @@ export function EditorScreen({
   children,
   ...headerProps
 }: EditorScreenProps): ReactElement {
+  // In an effect, so that DiscardGuard has seen the save before the screen closes.
   useEffect(() => {
     if (!isSuccess) return;
     showToast({ message: successMessage, tone: 'success' });
