@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useSignUp, type PlayerEvent } from '@/api/events';
 import { useMe } from '@/api/me';
@@ -60,10 +61,11 @@ function SignedUpActions({ event, onWithdraw }: PlayerEventCardProps): ReactElem
   const location = `${club.name}, ${club.city}`;
 
   return (
-    <Row wrap justify="space-between">
+    <Row wrap gap="xs">
       <Button
         size="sm"
         variant="secondary"
+        style={styles.wrappingButton}
         icon="calendar-outline"
         label={t('addToCalendar')}
         aria-label={t('actionLabel', { action: t('addToCalendar'), title })}
@@ -72,6 +74,7 @@ function SignedUpActions({ event, onWithdraw }: PlayerEventCardProps): ReactElem
       <Button
         size="sm"
         variant="dangerGhost"
+        style={styles.wrappingButton}
         label={t('withdraw.action')}
         aria-label={t('actionLabel', { action: t('withdraw.action'), title })}
         onPress={onWithdraw}
@@ -102,3 +105,7 @@ export function PlayerEventCard({ event, onWithdraw }: PlayerEventCardProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingButton: { flexGrow: 1 },
+});
