@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
+import { createBatchedQuery } from '../db/batchedQuery.ts';
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { publishEvent } from '../realtime/events.ts';
@@ -37,22 +38,25 @@ async function recordActivity(db: Database, { sessionId, userId }: Session, now:
   await db.query('UPDATE users SET last_active_at = $2 WHERE id = $1', [userId, now]);
 }
 
+const findSession = createBatchedQuery<{ hash: string }, Session & { lastUsedAt: string }>({
+  name: 'find_session',
+  keyColumns: 'hash text',
+  text: `SELECT sessions.id AS "sessionId", user_id AS "userId", last_used_at AS "lastUsedAt"
+         FROM sessions JOIN users ON users.id = user_id
+         WHERE token_hash = decode(key.hash, 'hex') AND suspended_at IS NULL AND deleted_at IS NULL
+           AND last_used_at > $1::timestamptz - interval '${SESSION_IDLE_TIMEOUT_MS / HOUR_MS} hours'`,
+});
+
 /** Reads the bearer header of an HTTP request or a WebSocket handshake, or throws `unauthorized`. */
 export async function authenticateRequest(db: Database, request: IncomingMessage, now: Date): Promise<Session> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw new ApiError('unauthorized', 'the Authorization header has no bearer token');
 
-  const { rows } = await db.query<Session & { lastUsedAt: Date }>({
-    name: 'find_session',
-    text: `SELECT sessions.id AS "sessionId", user_id AS "userId", last_used_at AS "lastUsedAt"
-           FROM sessions JOIN users ON users.id = user_id
-           WHERE token_hash = $1 AND last_used_at > $2 AND suspended_at IS NULL AND deleted_at IS NULL`,
-    values: [hashToken(token), new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS)],
-  });
-  if (!rows[0]) throw new ApiError('unauthorized', 'the session token is unknown, expired or revoked');
+  const row = await findSession(db, { hash: hashToken(token).toString('hex') }, now);
+  if (!row) throw new ApiError('unauthorized', 'the session token is unknown, expired or revoked');
 
-  const { lastUsedAt, ...session } = rows[0];
-  if (now.getTime() - lastUsedAt.getTime() >= ACTIVITY_WRITE_INTERVAL_MS) await recordActivity(db, session, now);
+  const { lastUsedAt, ...session } = row;
+  if (now.getTime() - Date.parse(lastUsedAt) >= ACTIVITY_WRITE_INTERVAL_MS) await recordActivity(db, session, now);
   return session;
 }
 

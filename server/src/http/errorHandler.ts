@@ -17,6 +17,6 @@ export function convertToApiError(error: unknown): ApiError {
 export function handleError(error: unknown, _request: Request, response: Response, _next: NextFunction): void {
   const { code, message, fields } = convertToApiError(error);
   const status = ERROR_STATUSES[code];
-  if (status >= 500) response.err = error as Error;
+  if (status >= 500) response.locals.error = error;
   response.status(status).json({ code, message, fields });
 }

@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import type { Pool } from 'pg';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { authenticateRequest, type Session } from '../auth/sessions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { parseInput } from './parseInput.ts';
@@ -64,13 +64,14 @@ export function defineRoute<
     handle(context: RequestContext<Params, Query, Body> & Session): Promise<NoInfer<HandlerResult<Result>>>;
   },
 ): Route {
+  const responseSchema = route.response && z.compile(route.response);
   return {
     ...route,
     isPublic: false,
     async respond(request: Request, dependencies: Dependencies): Promise<unknown> {
       const session = await authenticateRequest(dependencies.pool, request, dependencies.clock.now());
       const result = await route.handle({ ...createContext(route, request, dependencies), ...session });
-      return route.response?.parse(result);
+      return responseSchema?.parse(result);
     },
   };
 }
@@ -80,12 +81,13 @@ export function definePublicRoute<Body extends PayloadSchema = undefined, Result
     handle(context: RequestContext<undefined, undefined, Body>): Promise<NoInfer<HandlerResult<Result>>>;
   },
 ): Route {
+  const responseSchema = route.response && z.compile(route.response);
   return {
     ...route,
     isPublic: true,
     async respond(request: Request, dependencies: Dependencies): Promise<unknown> {
       const result = await route.handle(createContext(route, request, dependencies));
-      return route.response?.parse(result);
+      return responseSchema?.parse(result);
     },
   };
 }

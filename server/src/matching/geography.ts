@@ -1,4 +1,4 @@
-export const EARTH_RADIUS_KM = 6371.0088;
+export const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface Coordinates {

@@ -1,3 +1,4 @@
+import { createBatchedQuery } from '../db/batchedQuery.ts';
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { getOpenInvitesColumn, type OpenInvite } from '../invites/openInvites.ts';
@@ -44,25 +45,28 @@ type PairsRow = PlayerRow &
 const IS_PREMIUM_COLUMN = `
   EXISTS (SELECT FROM premium_entitlements WHERE user_id = profiles.user_id AND expires_at > $1) AS "isPremium"`;
 
-const SELECT_PAIRS_ROW = `
+const SELECT_PAIRS = `
   SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN},
-    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE viewer_id = $2) AS relations,
+    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE current_relations.viewer_id = key.viewer_id) AS relations,
     max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
-    (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = $2) AS counter,
-    ${getOpenInvitesColumn('$2', '$1')} AS "openInvites",
+    (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = key.viewer_id) AS counter,
+    ${getOpenInvitesColumn('key.viewer_id', '$1')} AS "openInvites",
     (SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club) AS clubs,
     (
       SELECT json_agg(candidate) FROM (
         SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN}, display_name AS "displayName", club_ids AS "clubIds"
         FROM ${PLAYER_TABLES}
-        WHERE profiles.user_id = ANY (coalesce($3, partner_ids))
+        WHERE profiles.user_id = ANY (coalesce(key.candidate_ids, partner_ids))
       ) candidate
     ) AS candidates
   FROM ${PLAYER_TABLES} LEFT JOIN suggestion_lists USING (user_id)
-  WHERE profiles.user_id = $2`;
+  WHERE profiles.user_id = key.viewer_id`;
 
-// One JSON field costs the driver less than twenty typed ones.
-const SELECT_PAIRS = `SELECT row_to_json(pairs) AS json FROM (${SELECT_PAIRS_ROW}) pairs`;
+const findPairsRow = createBatchedQuery<{ viewer_id: string; candidate_ids: readonly string[] | null }, PairsRow>({
+  name: 'find_pairs',
+  keyColumns: 'viewer_id uuid, candidate_ids uuid[]',
+  text: SELECT_PAIRS,
+});
 
 function toDetailedCandidate(row: CandidateRow): DetailedCandidate {
   return Object.assign(toPlayer(row), { displayName: row.displayName, clubIds: row.clubIds, isPremium: row.isPremium });
@@ -84,9 +88,8 @@ export async function findPairs(
   candidateIds: readonly string[] | 'stored',
   now: Date,
 ): Promise<Pairs | null> {
-  const values = [now, viewerId, candidateIds === 'stored' ? null : candidateIds];
-  const { rows } = await db.query<{ json: PairsRow }>({ name: 'find_pairs', text: SELECT_PAIRS, values });
-  const row = rows[0]?.json;
+  const key = { viewer_id: viewerId, candidate_ids: candidateIds === 'stored' ? null : candidateIds };
+  const row = await findPairsRow(db, key, now);
   if (!row) return null;
   return { viewer: toDetailedViewer(row), candidates: (row.candidates ?? []).map(toDetailedCandidate) };
 }

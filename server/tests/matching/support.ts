@@ -3,7 +3,7 @@ import type { Player, Viewer } from '../../src/matching/player.ts';
 import { createTestUser, type TestUser } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
 
-const KM_PER_DEGREE = (6371.0088 * Math.PI) / 180;
+const KM_PER_DEGREE = (6371 * Math.PI) / 180;
 
 /** The position `distanceKm` east of 0°, 0°, where the default player is. */
 export function getPositionAt(distanceKm: number) {
