@@ -27,7 +27,7 @@ test('an invite whose response was lost is created and counted once', async ({ t
   );
 
   await page.getByRole('button', { name: /^Send invite/ }).click();
-  await expect(page.getByText(/^Invite queued/)).toBeVisible();
+  await expect(page.getByText('Invite queued until you’re back online')).toBeVisible();
   await page.goto('/invites?tab=outgoing');
 
   await expect(page.getByTestId('invite-card')).toHaveCount(1);
