@@ -25,7 +25,7 @@ async function pressButton(name: string | RegExp) {
 describe('the offer', () => {
   it.each([
     ['invite_limit', 'You’ve used today’s three invites'],
-    ['filters', 'Find exactly the partner you need'],
+    ['filters', 'Find the exact partner you’re after'],
     ['history', 'See how your game is growing'],
     ['unknown', 'Play more, with better partners'],
   ])('for the reason %s is headed "%s"', async (reason, name) => {

@@ -17,7 +17,7 @@ export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElemen
   }
 
   return (
-    <Row justify="center" wrap style={styles.links}>
+    <Row gap="lg" justify="center" wrap style={styles.links}>
       {checkout && <TextLink label={t(checkout.isRestoring ? 'restoring' : 'restore')} onPress={restoreWhenIdle} />}
       <TextLink role="link" label={t('terms')} onPress={() => router.push('/legal/terms')} />
       <TextLink role="link" label={t('privacy')} onPress={() => router.push('/legal/privacy')} />
@@ -25,4 +25,4 @@ export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ links: { columnGap: spacing.xl, rowGap: 0, marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({ links: { rowGap: 0, marginVertical: -spacing.sm } });
