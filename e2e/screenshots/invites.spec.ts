@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, setOffline, test, waitForStoredCache } from '../support';
+import { expect, setOffline, test } from '../support';
+import { createNamedPlayers, postInvite } from '../support/invites';
 
 const ALEX = 'alex@dupla.example';
 const OPTIONS_PATH = /invite-options$/;
@@ -40,6 +41,19 @@ test('outgoing invites, the menu and cancelling', async ({ signIn, openApp, capt
   await capture(page, 'invites-cancel');
 });
 
+test('a started match and a deleted partner', async ({ town, openApp, capture, sql, t }) => {
+  const ana = await town.createPlayer();
+  const [marta, omar] = await createNamedPlayers(town, ['Marta', 'Omar']);
+  await ana.api.post(`/invites/${(await postInvite(marta!, ana)).id}/accept`);
+  await sql(`UPDATE invites SET slot_start = date_trunc('hour', now()) WHERE to_id = $1`, [ana.id]);
+  await postInvite(omar!, ana);
+  await omar!.api.delete('/me');
+
+  const page = await openApp(ana, '/invites');
+  await expect(page.getByRole('button', { name: t('invites:match.enterResult') })).toBeVisible();
+  await capture(page, 'invites-awaiting-result');
+});
+
 test('empty, loading and failed lists', async ({ town, openApp, capture, t }) => {
   const player = await town.createPlayer();
   const emptyPage = await openApp(player, '/invites');
@@ -58,7 +72,7 @@ test('empty, loading and failed lists', async ({ town, openApp, capture, t }) =>
 test('the invite sheet, offline, queued and refused', async ({ signIn, openApp, capture, sql, t }) => {
   const [alex, marta] = [await signIn(ALEX), await signIn('marta@dupla.example')];
   const page = await openApp(alex, `/partners/${marta.id}?invite=1`);
-  await waitForStoredCache(page, 'likeliestStart');
+  await expect(page.getByRole('radio').first()).toBeVisible();
   await capture(page, 'invite-sheet');
 
   await setOffline(page, true);
@@ -106,16 +120,15 @@ test('the invite sheet without options', async ({ signIn, openApp, capture, t })
   await waitForSheet(page, t('invites:sheet.title', { name: 'Marta' }));
   await capture(page, 'invite-sheet-loading');
 
-  await waitForStoredCache(page, marta.id);
-  await page.unrouteAll();
-  await setOffline(page, true);
-  await page.reload();
-  await expect(page.getByText(t('invites:sheet.offline.title'))).toBeVisible();
-  await capture(page, 'invite-sheet-not-cached');
-
   const errorPage = await openApp(alex, path, { failing: OPTIONS_PATH });
   await expect(errorPage.getByRole('button', { name: t('actions.retry') })).toBeVisible();
   await capture(errorPage, 'invite-sheet-error');
+
+  await setOffline(errorPage, true);
+  await errorPage.unrouteAll();
+  await pressButton(errorPage, t('actions.retry'));
+  await expect(errorPage.getByText(t('invites:sheet.offline.title'))).toBeVisible();
+  await capture(errorPage, 'invite-sheet-not-cached');
 });
 
 test('Report and Block', async ({ signIn, openApp, capture, t }) => {
