@@ -87,6 +87,12 @@ export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<I
   return useInfiniteQuery(createListQuery(direction));
 }
 
+/** Counts the unread messages in the loaded pages of one list. */
+export function useUnreadMessageCount(direction: InviteDirection): number {
+  const invites = useInvites(direction).data?.pages.flatMap((page) => page.invites) ?? [];
+  return invites.reduce((count, { chatPreview }) => count + (chatPreview?.unreadCount ?? 0), 0);
+}
+
 export function useInvite(inviteId: string): UseQueryResult<Invite> {
   return useQuery({
     queryKey: ['invites', 'detail', inviteId],

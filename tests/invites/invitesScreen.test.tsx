@@ -149,6 +149,15 @@ describe('an accepted match', () => {
     expect(await screen.findByRole('button', { name: 'Chat with Marta, 2 unread messages, Hola' })).toBeOnTheScreen();
   });
 
+  it('counts its unread messages on the other tab', async () => {
+    mockInvites(
+      buildMatch({ direction: 'outgoing', chatPreview: { chatId: 'chat-1', lastMessage: null, unreadCount: 2 } }),
+    );
+    renderInvites('incoming');
+
+    expect(await screen.findByRole('tab', { name: 'Outgoing · 2' })).toBeOnTheScreen();
+  });
+
   it('offers the result form from slotStart', async () => {
     mockInvites(startedMatch);
     renderInvites();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { inviteRequests, useInviteSummary, type InviteDirection } from '@/api/invites';
+import { inviteRequests, useInviteSummary, useUnreadMessageCount, type InviteDirection } from '@/api/invites';
 import { InviteList } from '@/components/invites/InviteList';
 import { Screen, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -14,6 +14,8 @@ export default function InvitesScreen(): ReactElement {
   const direction = tab === 'outgoing' ? 'outgoing' : 'incoming';
   const waitingCount = useInviteSummary().data?.waitingInviteCount ?? 0;
   const queuedInvites = inviteRequests.useRequests();
+  const incomingCount = waitingCount + useUnreadMessageCount('incoming');
+  const outgoingCount = queuedInvites.length + useUnreadMessageCount('outgoing');
 
   function createTab(value: InviteDirection, count: number): { value: InviteDirection; label: string } {
     const label = t(`tabs.${value}`);
@@ -26,7 +28,7 @@ export default function InvitesScreen(): ReactElement {
         <SegmentedControl
           role="tab"
           label={t('title')}
-          options={[createTab('incoming', waitingCount), createTab('outgoing', queuedInvites.length)]}
+          options={[createTab('incoming', incomingCount), createTab('outgoing', outgoingCount)]}
           value={direction}
           onChange={(value) => router.setParams({ tab: value })}
         />
