@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { upsertReadMark } from '../../src/chat/chatQueries.ts';
-import { insertMessage } from '../../src/chat/messageQueries.ts';
 import type { SeedContext } from './seedContext.ts';
 
 interface SeedChat {
@@ -41,8 +39,12 @@ async function seedConversation({ db, now }: SeedContext, chat: SeedChat): Promi
   const endMs = Math.min(now.getTime(), chat.slotStart.getTime() + MINUTES_FROM_SLOT_START_TO_LAST_MESSAGE * MINUTE_MS);
 
   for (const { sender, minutesBeforeEnd, text } of lines) {
-    const input = { chatId: chat.chatId, requestId: randomUUID(), text };
-    await insertMessage(db, chat[sender], input, new Date(endMs - minutesBeforeEnd * MINUTE_MS));
+    await db.query(
+      `WITH chat AS (UPDATE chats SET last_sequence = last_sequence + 1 WHERE id = $1 RETURNING last_sequence)
+       INSERT INTO messages (chat_id, sequence, sender_id, request_id, text, created_at)
+       SELECT $1, last_sequence, $2, gen_random_uuid(), $3, $4 FROM chat`,
+      [chat.chatId, chat[sender], text, new Date(endMs - minutesBeforeEnd * MINUTE_MS)],
+    );
   }
   await upsertReadMark(db, chat.partnerId, chat.chatId, lines.length);
   await upsertReadMark(db, chat.playerId, chat.chatId, isUpcoming ? lines.length - 1 : lines.length);

@@ -1,4 +1,6 @@
 import type { Database } from '../db/pool.ts';
+import { getEnqueueNotificationsSql } from '../notifications/queue.ts';
+import { getPublishEventSql } from '../realtime/events.ts';
 import type { Message, MessageInput, MessagePage, MessageRange } from './schemas.ts';
 
 const PAGE_SIZE = 50;
@@ -6,28 +8,40 @@ const PAGE_SIZE = 50;
 const MESSAGE_COLUMNS = `chat_id AS "chatId", sequence, sender_id AS "senderId", request_id AS "requestId", text,
   created_at AS "createdAt"`;
 
+const EVENT_SQL = `json_build_object('type', 'chat.message', 'chatId', chat_id, 'sequence', sequence)`;
+const NOTIFICATIONS_SQL = `json_build_array(
+  json_build_object('type', 'chat_message', 'userId', $6::uuid, 'chatId', chat_id, 'sequence', sequence)
+)`;
+
+// The chat's row lock makes sequence numbers gapless and commits them in order.
+const INSERT_MESSAGE_SQL = `
+  WITH chat AS (
+    SELECT last_sequence FROM chats WHERE id = $1 FOR NO KEY UPDATE
+  ), message AS (
+    INSERT INTO messages (chat_id, sequence, sender_id, request_id, text, created_at)
+    SELECT $1, last_sequence + 1, $2, $3, $4, $5 FROM chat
+    ON CONFLICT (sender_id, request_id) DO NOTHING
+    RETURNING *
+  ), updated_chat AS (
+    UPDATE chats SET last_sequence = sequence FROM message WHERE id = $1
+  )
+  SELECT ${MESSAGE_COLUMNS} FROM message,
+    LATERAL (${getPublishEventSql('ARRAY[$6::uuid, sender_id]', EVENT_SQL)}) AS events,
+    LATERAL (${getEnqueueNotificationsSql(NOTIFICATIONS_SQL)}) AS jobs`;
+
 /**
- * Appends a message under the chat's row lock, so that sequence numbers have no gaps and commit in order.
- * Returns undefined when the sender has already used `requestId`.
+ * Stores a message, publishes its event and queues its notification. One statement does all three, so the chat's lock
+ * is never held across a round trip. Returns undefined when the sender has already used `requestId`.
  */
 export async function insertMessage(
   db: Database,
-  senderId: string,
-  { chatId, requestId, text }: MessageInput,
+  { chatId, senderId, recipientId, requestId, text }: MessageInput & { senderId: string; recipientId: string },
   now: Date,
 ): Promise<Message | undefined> {
   const { rows } = await db.query<Message>({
     name: 'insert_message',
-    text: `WITH chat AS (
-             SELECT last_sequence FROM chats WHERE id = $1 FOR NO KEY UPDATE
-           ), message AS (
-             INSERT INTO messages (chat_id, sequence, sender_id, request_id, text, created_at)
-             SELECT $1, last_sequence + 1, $2, $3, $4, $5 FROM chat
-             ON CONFLICT (sender_id, request_id) DO NOTHING
-             RETURNING *
-           )
-           UPDATE chats SET last_sequence = sequence FROM message WHERE id = $1 RETURNING ${MESSAGE_COLUMNS}`,
-    values: [chatId, senderId, requestId, text, now],
+    text: INSERT_MESSAGE_SQL,
+    values: [chatId, senderId, requestId, text, now, recipientId],
   });
   return rows[0];
 }

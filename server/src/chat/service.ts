@@ -1,9 +1,7 @@
 import type { Pool } from 'pg';
-import { type Database, runTransaction } from '../db/pool.ts';
+import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
-import { enqueueNotifications } from '../notifications/queue.ts';
-import { publishEvent } from '../realtime/events.ts';
 import { type ChatRow, findChat, findChatByInvite, upsertReadMark } from './chatQueries.ts';
 import { findMessageByRequest, getMessagePage, insertMessage } from './messageQueries.ts';
 import type { Chat, Message, MessageInput, MessagePage, MessageRange } from './schemas.ts';
@@ -46,15 +44,6 @@ export async function markChatRead(db: Database, userId: string, chatId: string,
   await upsertReadMark(db, userId, chatId, sequence);
 }
 
-async function announceMessage(
-  db: Database,
-  { chatId, sequence, senderId }: Message,
-  partnerId: string,
-): Promise<void> {
-  await publishEvent(db, [partnerId, senderId], { type: 'chat.message', chatId, sequence });
-  await enqueueNotifications(db, [{ type: 'chat_message', userId: partnerId, chatId, sequence }]);
-}
-
 /** Stores and publishes a message. A replayed `requestId` returns the original, even once the chat is read-only. */
 export async function sendMessage(
   pool: Pool,
@@ -62,18 +51,17 @@ export async function sendMessage(
   input: MessageInput,
   now: Date,
 ): Promise<{ message: Message; isReplay: boolean }> {
-  await consumeRateLimit(pool, MESSAGE_RATE_LIMIT, senderId);
-  return runTransaction(pool, async (client) => {
-    const chat = await requireChat(client, senderId, input.chatId);
-    const readonlyReason = getReadonlyReason(chat);
-    const message = readonlyReason ? undefined : await insertMessage(client, senderId, input, now);
-    if (message) {
-      await announceMessage(client, message, chat.partnerId);
-      return { message, isReplay: false };
-    }
+  const [chat] = await Promise.all([
+    requireChat(pool, senderId, input.chatId),
+    consumeRateLimit(pool, MESSAGE_RATE_LIMIT, senderId),
+  ]);
+  const readonlyReason = getReadonlyReason(chat);
+  if (!readonlyReason) {
+    const message = await insertMessage(pool, { ...input, senderId, recipientId: chat.partnerId }, now);
+    if (message) return { message, isReplay: false };
+  }
 
-    const originalMessage = await findMessageByRequest(client, senderId, input.requestId);
-    if (!originalMessage) throw new ApiError('chat_readonly', `chat ${input.chatId} is read-only: ${readonlyReason}`);
-    return { message: originalMessage, isReplay: true };
-  });
+  const originalMessage = await findMessageByRequest(pool, senderId, input.requestId);
+  if (!originalMessage) throw new ApiError('chat_readonly', `chat ${input.chatId} is read-only: ${readonlyReason}`);
+  return { message: originalMessage, isReplay: true };
 }

@@ -9,20 +9,19 @@ export type Notification = { userId: string } & (
 );
 
 /**
- * Queues push and email delivery. Pass the transaction of the write that causes the notifications.
- * The daily lists get the later priority, so that a morning's worth of them never delays an invite or a message.
+ * The one-row query behind `enqueueNotifications`. Its argument is an SQL expression for a json array.
+ * The daily lists get the later priority, so that they never delay an invite or a message.
  */
+export function getEnqueueNotificationsSql(notificationsSql: string): string {
+  // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
+  return `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+            SELECT ('send_notification', payload, NULL, NULL, NULL, NULL,
+              (payload->>'type' = 'daily_suggestions')::int, NULL)::graphile_worker.job_spec
+            FROM json_array_elements(${notificationsSql}) AS payload
+          ))`;
+}
+
+/** Queues push and email delivery. Pass the transaction of the write that causes the notifications. */
 export async function enqueueNotifications(db: Database, notifications: Notification[]): Promise<void> {
-  if (notifications.length === 0) return;
-  const jobs = notifications.map((payload) => ({
-    identifier: 'send_notification',
-    payload,
-    priority: payload.type === 'daily_suggestions' ? 1 : 0,
-  }));
-  await db.query(
-    `SELECT FROM graphile_worker.add_jobs(ARRAY(
-       SELECT job FROM json_populate_recordset(NULL::graphile_worker.job_spec, $1) AS job
-     ))`,
-    [JSON.stringify(jobs)],
-  );
+  if (notifications.length > 0) await db.query(getEnqueueNotificationsSql('$1'), [JSON.stringify(notifications)]);
 }
