@@ -21,10 +21,11 @@ type FindRow<Key, Row> = (db: Database, key: Key, now: Date) => Promise<Row | nu
  * An SQL error fails the whole batch, so validate keys first and keep `text` free of casts that can fail.
  */
 export function createBatchedQuery<Key, Row>({ name, keyColumns, text }: BatchedQuery): FindRow<Key, Row> {
+  // LIMIT corrects the planner's guess of 100 keys, whose cost could trigger JIT compilation on every call.
   const batchText = `
     SELECT (SELECT row_to_json(result) FROM (${text}) result) AS row
     FROM ROWS FROM (json_to_recordset($2) AS (${keyColumns})) WITH ORDINALITY AS key
-    ORDER BY ordinality`;
+    ORDER BY ordinality LIMIT ${MAX_BATCH_SIZE}`;
   const loaders = new WeakMap<Database, DataLoader<{ key: Key; now: Date }, Row | null>>();
 
   async function findRows(db: Database, calls: readonly { key: Key; now: Date }[]): Promise<(Row | null)[]> {

@@ -33,7 +33,7 @@ export interface DetailedViewer extends Viewer, Coordinates {
   openInvites: OpenInvite[];
 }
 
-export interface Pairs {
+interface Pairs {
   viewer: DetailedViewer;
   candidates: DetailedCandidate[];
 }
@@ -47,11 +47,13 @@ const IS_PREMIUM_COLUMN = `
 
 const SELECT_PAIRS = `
   SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN},
-    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE current_relations.viewer_id = key.viewer_id) AS relations,
+    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE viewer_id = key.viewer_id) AS relations,
     max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
     (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = key.viewer_id) AS counter,
     ${getOpenInvitesColumn('key.viewer_id', '$1')} AS "openInvites",
-    (SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club) AS clubs,
+    (
+      SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club
+    ) AS clubs,
     (
       SELECT json_agg(candidate) FROM (
         SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN}, display_name AS "displayName", club_ids AS "clubIds"

@@ -9,7 +9,7 @@ import { getDisplayDistanceKm } from './player.ts';
 import type { SharedClub } from './suggestionSchemas.ts';
 
 /** What a viewer may see of one candidate. */
-export interface PairView {
+interface PairView {
   partner: Partner;
   compatibility: Compatibility;
   sharedSlots: AvailabilitySlot[];

@@ -64,7 +64,7 @@ export async function getResolution(db: Database, userId: string, now: Date): Pr
     downRankedCount,
     countsByCode: createRecordByCode((code) => playersByCode[code].length),
     exclusions: await loadExclusions(db, viewer, entries, now),
-    tips: calculateTips(viewer, eligiblePlayers, excludedPlayers),
+    tips: calculateTips(viewer, eligiblePlayers, playersByCode.no_shared_slot.concat(playersByCode.too_far)),
   };
 }
 

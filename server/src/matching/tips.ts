@@ -44,7 +44,7 @@ function simulateEdits(viewer: Viewer, excludedPlayers: readonly Player[]): Simu
   return simulations.filter(({ addedPlayers }) => addedPlayers.length > 0);
 }
 
-/** Keeps one distance edit, the one that adds the most players per extra kilometre, since the longest always adds most. */
+/** The longest distance always adds the most players, so this keeps the one that adds the most per extra kilometre. */
 function keepBestDistance(viewer: Viewer, simulations: readonly Simulation[]): Simulation[] {
   const getPlayersPerKm = ({ editedViewer, addedPlayers }: Simulation): number =>
     addedPlayers.length / (editedViewer.maxDistanceKm - viewer.maxDistanceKm);
@@ -60,7 +60,7 @@ function toTip({ edit, editedViewer, addedPlayers }: Simulation, eligiblePlayers
   return { edit, addedCount: addedPlayers.length, topTenCount };
 }
 
-/** Returns the single profile edits that make the most of `excludedPlayers` eligible. Neither list holds a hidden user. */
+/** Returns the three edits that make the most `excludedPlayers` eligible. Neither list may hold a hidden user. */
 export function calculateTips(
   viewer: Viewer,
   eligiblePlayers: readonly Player[],

@@ -158,6 +158,6 @@ describe('regions', () => {
       });
       expect(Object.fromEntries(stored.rows)).toEqual(Object.fromEntries(expectedLists));
     });
-    await fc.assert(property, { seed: 1, numRuns: 5 });
+    await fc.assert(property, { seed: 1, numRuns: 5, endOnFailure: true });
   });
 });

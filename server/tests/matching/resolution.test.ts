@@ -154,7 +154,7 @@ describe('tips', () => {
       expect(newlyEligibleIds).toHaveLength(tip.topTenCount);
       appliedTypes.add(tip.edit.type);
     });
-    await fc.assert(property, { seed: 1, numRuns: 25 });
+    await fc.assert(property, { seed: 1, numRuns: 25, endOnFailure: true });
 
     expect(appliedTypes).toEqual(new Set(['add_slot', 'set_distance']));
   });
