@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS cube;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
@@ -21,6 +22,10 @@ RETURN 6371 * acos(greatest(-1, least(1,
   sin(radians(lat1)) * sin(radians(lat2)) + cos(radians(lat1)) * cos(radians(lat2)) * cos(radians(lon2 - lon1))
 )));
 
+-- A position as a point on the unit sphere. Straight-line distances between such points sort as great-circle ones do.
+CREATE FUNCTION get_unit_vector(lat float8, lon float8) RETURNS cube LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)]);
+
 CREATE TABLE clubs (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
@@ -37,7 +42,9 @@ CREATE TABLE clubs (
 );
 CREATE INDEX ON clubs USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON clubs USING gin (typo_keys);
-CREATE INDEX ON clubs (lat) INCLUDE (lon);
+-- The two orders of search results. Most names contain "padel", so such a search reads one in order until it has a page.
+CREATE INDEX ON clubs USING gist (get_unit_vector(lat, lon));
+CREATE INDEX ON clubs (length(name), id);
 
 CREATE TABLE courts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

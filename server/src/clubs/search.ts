@@ -8,7 +8,7 @@ const MAX_WORD_COUNT = 8;
 const NEARBY_RADIUS_KM = 50;
 const SAME_SITE_RADIUS_KM = 0.3;
 const MIN_NAME_SIMILARITY = 0.4;
-const KM_PER_LATITUDE_DEGREE = 111;
+const EARTH_RADIUS_KM = 6371;
 
 /** `condition` is SQL in which $1 and $2 are the position and `parameters` start at $3. */
 async function selectClubs(
@@ -17,13 +17,15 @@ async function selectClubs(
   condition: string,
   parameters: unknown[],
 ): Promise<ClubSearchResult[]> {
-  // Without a position every distance is NULL, and the shortest name is the closest match.
+  // Without a position every distance is NULL, and the shortest name is the closest match. Both orders are indexed.
+  const order =
+    position.lat === undefined ? 'length(name), id' : 'get_unit_vector(lat, lon) <-> get_unit_vector($1, $2)';
   const { rows } = await db.query<ClubSearchResult>(
     `SELECT ${CLUB_COLUMNS}, round(distance_km::numeric, 1)::float8 AS "distanceKm"
      FROM (
        SELECT id, CASE WHEN $1::float8 IS NOT NULL THEN calculate_distance_km($1, $2, lat, lon) END AS distance_km
        FROM clubs WHERE ${condition}
-       ORDER BY distance_km, length(name), id LIMIT ${MAX_CLUB_COUNT}
+       ORDER BY ${order} LIMIT ${MAX_CLUB_COUNT}
      ) AS matches JOIN clubs USING (id)
      ORDER BY distance_km, length(name), id`,
     [position.lat, position.lon, ...parameters],
@@ -32,8 +34,7 @@ async function selectClubs(
 }
 
 function buildRadiusCondition(radiusKm: number): string {
-  const latitudeMargin = radiusKm / KM_PER_LATITUDE_DEGREE;
-  return `lat BETWEEN $1 - ${latitudeMargin} AND $1 + ${latitudeMargin}
+  return `get_unit_vector(lat, lon) <@ cube_enlarge(get_unit_vector($1, $2), ${radiusKm / EARTH_RADIUS_KM}, 0)
     AND calculate_distance_km($1, $2, lat, lon) <= ${radiusKm}`;
 }
 
