@@ -5,6 +5,8 @@ CREATE TABLE users (
   apple_subject text UNIQUE,
   -- NULL before onboarding and after deletion.
   display_name text,
+  -- The first name alone, which is all that a club's admin may search and sort members by.
+  search_name text GENERATED ALWAYS AS (normalize_search_text(split_part(display_name, ' ', 1))) STORED,
   time_zone text NOT NULL DEFAULT 'UTC',
   language text NOT NULL DEFAULT 'en',
   notifications_enabled boolean NOT NULL DEFAULT true,
