@@ -37,14 +37,25 @@ CREATE TABLE clubs (
   -- The key in the imported data set. NULL for a club that a user added.
   source_id text UNIQUE,
   is_partner boolean NOT NULL DEFAULT false,
-  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name || ' ' || city)) STORED,
-  typo_keys text[] NOT NULL GENERATED ALWAYS AS (get_typo_keys(name || ' ' || city)) STORED
+  -- With a space at each end, so that LIKE '% word %' finds a whole word anywhere.
+  search_text text NOT NULL GENERATED ALWAYS AS (' ' || normalize_search_text(name || ' ' || city) || ' ') STORED
 );
 CREATE INDEX ON clubs USING gin (search_text gin_trgm_ops);
-CREATE INDEX ON clubs USING gin (typo_keys);
--- The two orders of search results. Most names contain "padel", so such a search reads one in order until it has a page.
+-- The two orders of search results: nearest first, and shortest name first.
 CREATE INDEX ON clubs USING gist (get_unit_vector(lat, lon));
 CREATE INDEX ON clubs (length(name), id);
+
+-- The distinct words of every club's search_text, in which a search looks up the corrections of a typo.
+CREATE TABLE club_words (word text PRIMARY KEY);
+CREATE INDEX ON club_words USING gin (get_typo_keys(word));
+
+CREATE FUNCTION insert_club_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO club_words SELECT string_to_table(trim(NEW.search_text), ' ') ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER insert_club_words AFTER INSERT OR UPDATE OF name, city ON clubs
+FOR EACH ROW EXECUTE FUNCTION insert_club_words();
 
 CREATE TABLE courts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

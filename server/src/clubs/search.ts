@@ -4,33 +4,49 @@ import { CLUB_COLUMNS } from './queries.ts';
 import type { ClubSearchResult } from './schemas.ts';
 
 const MAX_CLUB_COUNT = 40;
+const FIRST_PASS_CLUB_COUNT = 600;
 const MAX_WORD_COUNT = 8;
 const NEARBY_RADIUS_KM = 50;
 const SAME_SITE_RADIUS_KM = 0.3;
 const MIN_NAME_SIMILARITY = 0.4;
 const EARTH_RADIUS_KM = 6371;
 
-/** `condition` is SQL in which $1 and $2 are the position and `parameters` start at $3. */
+/** `source` and `condition` are SQL in which $1 and $2 are the position and `parameters` start at $3. */
 async function selectClubs(
   db: Database,
   position: Partial<Position>,
   condition: string,
   parameters: unknown[],
+  source: string = 'clubs',
 ): Promise<ClubSearchResult[]> {
-  // Without a position every distance is NULL, and the shortest name is the closest match. Both orders are indexed.
-  const order =
-    position.lat === undefined ? 'length(name), id' : 'get_unit_vector(lat, lon) <-> get_unit_vector($1, $2)';
+  // Without a position every distance is NULL, and the shortest name is the closest match.
+  // OFFSET 0 makes the planner filter before it sorts: a scan in result order reads every club when few match.
   const { rows } = await db.query<ClubSearchResult>(
     `SELECT ${CLUB_COLUMNS}, round(distance_km::numeric, 1)::float8 AS "distanceKm"
      FROM (
        SELECT id, CASE WHEN $1::float8 IS NOT NULL THEN calculate_distance_km($1, $2, lat, lon) END AS distance_km
-       FROM clubs WHERE ${condition}
-       ORDER BY ${order} LIMIT ${MAX_CLUB_COUNT}
+       FROM (SELECT id, name, lat, lon FROM ${source} WHERE ${condition} OFFSET 0) AS candidates
+       ORDER BY distance_km, length(name), id LIMIT ${MAX_CLUB_COUNT}
      ) AS matches JOIN clubs USING (id)
      ORDER BY distance_km, length(name), id`,
     [position.lat, position.lon, ...parameters],
   );
   return rows;
+}
+
+/** A word as common as "padel" fills the page from the first clubs in result order, without reading its other matches. */
+async function selectMatchingClubs(
+  db: Database,
+  position: Partial<Position>,
+  words: string[],
+  buildWordCondition: (placeholder: string) => string,
+): Promise<ClubSearchResult[]> {
+  const condition = words.map((_word, index) => buildWordCondition(`$${index + 3}`)).join(' AND ');
+  const order =
+    position.lat === undefined ? 'length(name), id' : 'get_unit_vector(lat, lon) <-> get_unit_vector($1, $2)';
+  const firstClubs = `(SELECT * FROM clubs ORDER BY ${order} LIMIT ${FIRST_PASS_CLUB_COUNT}) AS clubs`;
+  const firstMatches = await selectClubs(db, position, condition, words, firstClubs);
+  return firstMatches.length === MAX_CLUB_COUNT ? firstMatches : selectClubs(db, position, condition, words);
 }
 
 function buildRadiusCondition(radiusKm: number): string {
@@ -43,7 +59,8 @@ function buildSubstringCondition(placeholder: string): string {
 }
 
 function buildTypoCondition(placeholder: string): string {
-  return `(${buildSubstringCondition(placeholder)} OR typo_keys && get_typo_keys(${placeholder}))`;
+  const corrections = `SELECT '% ' || word || ' %' FROM club_words WHERE get_typo_keys(word) && get_typo_keys(${placeholder})`;
+  return `(${buildSubstringCondition(placeholder)} OR search_text LIKE ANY (ARRAY(${corrections})))`;
 }
 
 /** Finds clubs whose name or city has every word of `text`. When none has, each word may have one typo. */
@@ -55,10 +72,8 @@ export async function searchClubs(
   const words = text.match(/[\p{L}\p{M}\p{N}]+/gu)?.slice(0, MAX_WORD_COUNT);
   if (!words) return [];
 
-  const placeholders = words.map((_word, index) => `$${index + 3}`);
-  const exactMatches = await selectClubs(db, position, placeholders.map(buildSubstringCondition).join(' AND '), words);
-  if (exactMatches.length > 0) return exactMatches;
-  return selectClubs(db, position, placeholders.map(buildTypoCondition).join(' AND '), words);
+  const exactMatches = await selectMatchingClubs(db, position, words, buildSubstringCondition);
+  return exactMatches.length > 0 ? exactMatches : selectMatchingClubs(db, position, words, buildTypoCondition);
 }
 
 export function findNearbyClubs(db: Database, position: Position): Promise<ClubSearchResult[]> {

@@ -40,6 +40,35 @@ describe('GET /clubs', () => {
     expect(await getClubNames('/clubs', { q })).toEqual([]);
   });
 
+  it('corrects a typo to whole words only', async () => {
+    await createTestClub(server, { name: 'Pádel Alba' });
+    await createTestClub(server, { name: 'Pádel Villalba' });
+
+    expect(await getClubNames('/clubs', { q: 'alab' })).toEqual(['Pádel Alba']);
+  });
+
+  it('corrects a typo in the new name of a renamed club', async () => {
+    await createTestClub(server, { name: 'Pádel Norte' });
+    await server.pool.query("UPDATE clubs SET name = 'Pádel Retiro'");
+
+    expect(await getClubNames('/clubs', { q: 'retrio' })).toEqual(['Pádel Retiro']);
+  });
+
+  it.each([
+    ['padel', ['Padel 700', 'Padel 699']],
+    ['padel 100', ['Padel 100']],
+  ])('lists the nearest of 700 clubs first for %j', async (q, expectedNames) => {
+    await server.pool.query(
+      `INSERT INTO clubs (name, city, lat, lon, country_code, time_zone)
+       SELECT 'Padel ' || number, 'Madrid', 40 + number / 1000.0, -3.7, 'ES', 'Europe/Madrid'
+       FROM generate_series(1, 700) AS number`,
+    );
+
+    const names = await getClubNames('/clubs', { q, lat: 41, lon: -3.7 });
+
+    expect(names.slice(0, 2)).toEqual(expectedNames);
+  });
+
   it('lists the nearest club first when a position is given', async () => {
     await createTestClub(server, { name: 'Padel A', lat: 41.4, lon: 2.2 });
     await createTestClub(server, { name: 'Padel Nearest', lat: 40.4, lon: -3.7 });
