@@ -16,7 +16,7 @@ const PREVIEW_LENGTH = 120;
 /** True for a message of `chats` that user $1 has yet to read. That of a sender whom the user blocked never is. */
 export const IS_UNREAD_SQL = `sender_id <> $1
   AND sequence > coalesce((SELECT last_read_sequence FROM chat_reads WHERE user_id = $1 AND chat_id = chats.id), 0)
-  AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = sender_id)`;
+  AND sender_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`;
 
 const UNREAD_COUNT_SQL = `(SELECT count(*) FROM messages WHERE chat_id = chats.id AND ${IS_UNREAD_SQL})`;
 

@@ -15,9 +15,8 @@ const TERM_COLUMNS = 'premium_granted AS "premiumGranted", joined_at AS "joinedA
 const SELECT_MEMBERS = `
   SELECT users.id, display_name AS "displayName", ${TERM_COLUMNS},
     (SELECT level_rating FROM profiles WHERE profiles.user_id = users.id) AS "levelRating"
-  FROM club_memberships, LATERAL (SELECT id, display_name, suspended_at FROM users WHERE id = user_id OFFSET 0) AS users`;
-// Only the first name is searched and sorted, since the admin must not learn the rest of a name.
-const SEARCH_NAME = `normalize_search_text(split_part(display_name, ' ', 1))`;
+  FROM club_memberships,
+    LATERAL (SELECT id, display_name, search_name, suspended_at FROM users WHERE id = user_id OFFSET 0) AS users`;
 
 function convertToMember(row: MemberRow): Member {
   return { ...convertToClubPlayer(row), premiumGranted: row.premiumGranted, joinedAt: row.joinedAt };
@@ -27,9 +26,9 @@ export async function getMemberPage(db: Database, clubId: string, { q, cursor }:
   const { rows } = await db.query<MemberRow>(
     `${SELECT_MEMBERS}
      WHERE club_id = $1 AND suspended_at IS NULL
-       AND ($2 = '' OR strpos(${SEARCH_NAME}, normalize_search_text($2)) > 0)
-       AND ($3::uuid IS NULL OR (${SEARCH_NAME}, users.id) > (SELECT ${SEARCH_NAME}, id FROM users WHERE id = $3))
-     ORDER BY ${SEARCH_NAME}, users.id LIMIT ${PAGE_SIZE + 1}`,
+       AND ($2 = '' OR strpos(search_name, normalize_search_text($2)) > 0)
+       AND ($3::uuid IS NULL OR (search_name, users.id) > (SELECT search_name, id FROM users WHERE id = $3))
+     ORDER BY search_name, users.id LIMIT ${PAGE_SIZE + 1}`,
     [clubId, q, cursor],
   );
   const members = rows.slice(0, PAGE_SIZE).map(convertToMember);
