@@ -1,6 +1,6 @@
 import type { Database } from '../db/pool.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';
-import { publishEvent } from '../realtime/events.ts';
+import { getPublishEventSql, publishEvent } from '../realtime/events.ts';
 import { type LockedInvite, lockUsers } from './locks.ts';
 import { getOpenInviteCondition } from './openInvites.ts';
 import { updateInviteStatus } from './queries.ts';
@@ -37,12 +37,12 @@ async function cancelInvitesWhere(db: Database, conditionSql: string, values: un
 }
 
 async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<void> {
-  const { rows } = await db.query<{ chatId: string; userIds: string[] }>(
-    `SELECT chats.id AS "chatId", ARRAY[from_id, to_id] AS "userIds"
+  const eventSql = "json_build_object('type', 'chat.readonly', 'chatId', chats.id)";
+  await db.query(
+    `SELECT (${getPublishEventSql('ARRAY[from_id, to_id]', eventSql)})
      FROM invites JOIN chats ON chats.invite_id = invites.id WHERE ${SCOPE_CONDITION}`,
     [scope.userId, scope.partnerId],
   );
-  for (const { chatId, userIds } of rows) await publishEvent(db, userIds, { type: 'chat.readonly', chatId });
 }
 
 /**
