@@ -22,6 +22,7 @@ export async function startSmtpInbox(port: number): Promise<SmtpInbox> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     onData(stream, session, callback): void {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const code = /\b\d{6}\b/.exec(subject)?.[0] ?? null;
