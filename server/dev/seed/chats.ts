@@ -1,4 +1,5 @@
 import { upsertReadMark } from '../../src/chat/chatQueries.ts';
+import { MINUTE_MS } from '../../src/durations.ts';
 import type { SeedContext } from './seedContext.ts';
 
 interface SeedChat {
@@ -15,7 +16,6 @@ interface Line {
   text: string;
 }
 
-const MINUTE_MS = 60_000;
 const MINUTES_FROM_SLOT_START_TO_LAST_MESSAGE = 110;
 
 const PLANNING_LINES: Line[] = [

@@ -1,8 +1,8 @@
 import type { Pool } from 'pg';
 import { getOnlyRow } from '../db/pool.ts';
-import { getParticipantCondition, getStatusExpression } from '../invites/status.ts';
+import { buildIsParticipantSql, buildStatusSql } from '../invites/status.ts';
 import { getMe } from '../profiles/me.ts';
-import { buildRatingVisibleSql, getClosedSlotCutoff } from '../results/ratingRules.ts';
+import { buildIsRatingVisibleSql, getClosedSlotCutoff } from '../results/ratingRules.ts';
 import type { DataExport } from './schemas.ts';
 
 const RATING_COLUMNS = 'invite_id AS "inviteId", stars, tags, created_at AS "createdAt"';
@@ -26,8 +26,8 @@ export async function exportUserData(pool: Pool, userId: string, now: Date): Pro
     ),
     invites: await selectRows(
       `SELECT invites.id, from_id AS "fromId", to_id AS "toId", clubs.name AS "clubName", slot_start AS "slotStart",
-         ${getStatusExpression('$2')} AS status, created_at AS "createdAt"
-       FROM invites JOIN clubs ON clubs.id = club_id WHERE ${getParticipantCondition('$1')} ORDER BY created_at`,
+         ${buildStatusSql('$2')} AS status, created_at AS "createdAt"
+       FROM invites JOIN clubs ON clubs.id = club_id WHERE ${buildIsParticipantSql('$1')} ORDER BY created_at`,
       now,
     ),
     sentMessages: await selectRows(
@@ -37,12 +37,12 @@ export async function exportUserData(pool: Pool, userId: string, now: Date): Pro
     results: await selectRows(
       `SELECT invite_id AS "inviteId", sets, outcome, match_results.created_at AS "createdAt"
        FROM match_results JOIN invites ON invites.id = invite_id
-       WHERE ${getParticipantCondition('$1')} ORDER BY slot_start`,
+       WHERE ${buildIsParticipantSql('$1')} ORDER BY slot_start`,
     ),
     givenRatings: await selectRows(`SELECT ${RATING_COLUMNS} FROM ratings WHERE rater_id = $1 ORDER BY created_at`),
     receivedRatings: await selectRows(
       `SELECT ${RATING_COLUMNS} FROM ratings
-       WHERE ratee_id = $1 AND ${buildRatingVisibleSql('ratings', '$2')} ORDER BY created_at`,
+       WHERE ratee_id = $1 AND ${buildIsRatingVisibleSql('ratings', '$2')} ORDER BY created_at`,
       getClosedSlotCutoff(now),
     ),
     levelAdjustments: await selectRows(

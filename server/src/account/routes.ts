@@ -1,10 +1,11 @@
+import { HOUR_MS } from '../durations.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { exportUserData } from './dataExport.ts';
 import { deleteAccount } from './deletion.ts';
 import { dataExportSchema } from './schemas.ts';
 
-const EXPORTS_PER_USER: RateLimit = { name: 'exports_per_user', maxCount: 20, windowSeconds: 3600 };
+const EXPORTS_PER_USER: RateLimit = { name: 'exports_per_user', maxCount: 20, windowMs: HOUR_MS };
 
 export const accountRoutes: Route[] = [
   defineRoute({

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { errors, type JWTPayload, jwtVerify } from 'jose';
 import { z } from 'zod';
+import { lockKey, runTransaction } from '../db/pool.ts';
 import type { AppleSettings, Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/errors.ts';
 import { findUserIdByAppleSubject, upsertAppleUser } from './queries.ts';
@@ -55,7 +56,9 @@ export async function signInWithApple(
 
   const subject = String(claims.sub);
   const verifiedEmail = verifiedEmailSchema.safeParse(claims).data?.email ?? null;
-  const userId =
-    (await findUserIdByAppleSubject(pool, subject)) ?? (await upsertAppleUser(pool, subject, verifiedEmail, now));
-  return createSession(pool, userId, now);
+  return runTransaction(pool, async (client) => {
+    await lockKey(client, `apple_subject:${subject}`);
+    const knownId = await findUserIdByAppleSubject(client, subject);
+    return createSession(client, knownId ?? (await upsertAppleUser(client, subject, verifiedEmail, now)), now);
+  });
 }

@@ -1,6 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { runTransaction } from '../db/pool.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { HOUR_MS, MINUTE_MS } from '../durations.ts';
+import { getClientNetwork } from '../http/clientNetwork.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../http/rateLimit.ts';
 import type { Language } from '../profiles/attributes.ts';
@@ -10,8 +12,8 @@ import { createSession } from './sessions.ts';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-const CODES_PER_ADDRESS: RateLimit = { name: 'codes_per_address', maxCount: 5, windowSeconds: 3600 };
-const CODES_PER_IP: RateLimit = { name: 'codes_per_ip', maxCount: 100, windowSeconds: 3600 };
+const CODES_PER_ADDRESS: RateLimit = { name: 'codes_per_address', maxCount: 5, windowMs: HOUR_MS };
+const CODES_PER_IP: RateLimit = { name: 'codes_per_ip', maxCount: 100, windowMs: HOUR_MS };
 
 interface CodeRequest {
   email: string;
@@ -33,7 +35,8 @@ export async function sendSignInCode(
 ): Promise<void> {
   // Keys are hashed so that the rate_limits table holds no address.
   const addressKey = calculateKeyedHash(sessionSecret, email).toString('hex');
-  await consumeRateLimit(pool, CODES_PER_IP, calculateKeyedHash(sessionSecret, ipAddress).toString('hex'));
+  const networkKey = calculateKeyedHash(sessionSecret, getClientNetwork(ipAddress)).toString('hex');
+  await consumeRateLimit(pool, CODES_PER_IP, networkKey);
   await consumeRateLimit(pool, CODES_PER_ADDRESS, addressKey);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -45,7 +48,7 @@ export async function sendSignInCode(
     throw new ApiError('email_unavailable', 'the SMTP server did not accept the message');
   }
 
-  const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * 60_000);
+  const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
   await upsertSignInCode(pool, email, hashCode(sessionSecret, email, code), expiresAt);
 }
 
@@ -66,8 +69,10 @@ export async function signInWithCode(
   }
 
   return runTransaction(pool, async (client) => {
+    // The user is locked before the code, as in an account deletion. A wrong code rolls a new user back.
+    const userId = await upsertUserByEmail(client, email, now);
     const isConsumed = await consumeSignInCode(client, email, hashCode(sessionSecret, email, code));
     if (!isConsumed) throw new ApiError('code_invalid', 'code is not the latest one sent to email');
-    return createSession(client, await upsertUserByEmail(client, email, now), now);
+    return createSession(client, userId, now);
   });
 }

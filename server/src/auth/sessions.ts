@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { createBatchedQuery } from '../db/batchedQuery.ts';
 import type { Database } from '../db/pool.ts';
+import { DAY_MS, HOUR_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { publishEvent } from '../realtime/events.ts';
 
@@ -10,8 +11,7 @@ export interface Session {
   userId: string;
 }
 
-const HOUR_MS = 3_600_000;
-export const SESSION_IDLE_TIMEOUT_MS = 30 * 24 * HOUR_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 // Activity is written at most this often, so that most requests only read.
 const ACTIVITY_WRITE_INTERVAL_MS = HOUR_MS;
 

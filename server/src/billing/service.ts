@@ -1,14 +1,15 @@
-import { runTransaction } from '../db/pool.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { HOUR_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
+import { runUserTransaction } from '../profiles/userLocks.ts';
 import { publishEvent } from '../realtime/events.ts';
 import { getPremiumSource } from './premium.ts';
 import { claimPurchase, findActiveSubscription, findGrantingClubs } from './queries.ts';
 import type { VerifiedPurchase } from './receiptVerifier.ts';
 import type { SubscriptionStatus } from './schemas.ts';
 
-const VERIFICATION_LIMIT: RateLimit = { name: 'receipt_verification', maxCount: 60, windowSeconds: 3600 };
+const VERIFICATIONS_PER_USER: RateLimit = { name: 'receipt_verification', maxCount: 60, windowMs: HOUR_MS };
 
 export async function getSubscriptionStatus(
   { pool, receiptVerifier }: Dependencies,
@@ -30,14 +31,14 @@ async function verifyReceipts(
   receipts: string[],
 ): Promise<VerifiedPurchase[]> {
   if (!receiptVerifier) throw new ApiError('billing_unavailable', 'the server has no receipt verifier');
-  await consumeRateLimit(pool, VERIFICATION_LIMIT, userId);
+  await consumeRateLimit(pool, VERIFICATIONS_PER_USER, userId);
   const purchases = await Promise.all(receipts.map((receipt) => receiptVerifier.verifyReceipt(receipt)));
   return purchases.filter((purchase) => purchase !== null);
 }
 
 /** Throws `receipt_in_use` when other accounts own all of `purchases`. */
 async function claimPurchases({ pool }: Dependencies, userId: string, purchases: VerifiedPurchase[]): Promise<void> {
-  await runTransaction(pool, async (client) => {
+  await runUserTransaction(pool, userId, async (client) => {
     const ownerIds: string[] = [];
     for (const purchase of purchases) ownerIds.push(await claimPurchase(client, userId, purchase));
     if (!ownerIds.includes(userId)) throw new ApiError('receipt_in_use', 'the receipt belongs to another account');

@@ -13,7 +13,7 @@ export interface ChatRow {
 }
 
 // Selects nothing unless user $1 sent or received the invite.
-const SELECT_CHAT_SQL = `
+const SELECT_CHAT = `
   SELECT chats.id, partner.id AS "partnerId", invites.status IN ('accepted', 'completed') AS "isInviteActive",
     partner.deleted_at IS NOT NULL AS "isPartnerDeleted", partner.suspended_at IS NOT NULL AS "isPartnerSuspended",
     EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = partner.id) AS "hasBlockedPartner",
@@ -22,15 +22,20 @@ const SELECT_CHAT_SQL = `
   JOIN users AS partner ON partner.id = CASE $1::uuid WHEN from_id THEN to_id WHEN to_id THEN from_id END
   LEFT JOIN chats ON chats.invite_id = invites.id`;
 
+/** Creates the chat of an invite. Call it in the transaction that accepts the invite. */
+export async function insertChat(db: Database, inviteId: string): Promise<void> {
+  await db.query('INSERT INTO chats (invite_id) VALUES ($1)', [inviteId]);
+}
+
 export async function findChatByInvite(db: Database, userId: string, inviteId: string): Promise<ChatRow | undefined> {
-  const { rows } = await db.query<ChatRow>(`${SELECT_CHAT_SQL} WHERE invites.id = $2`, [userId, inviteId]);
+  const { rows } = await db.query<ChatRow>(`${SELECT_CHAT} WHERE invites.id = $2`, [userId, inviteId]);
   return rows[0];
 }
 
 export async function findChat(db: Database, userId: string, chatId: string): Promise<ChatRow | undefined> {
   const { rows } = await db.query<ChatRow>({
     name: 'find_chat',
-    text: `${SELECT_CHAT_SQL} WHERE chats.id = $2`,
+    text: `${SELECT_CHAT} WHERE chats.id = $2`,
     values: [userId, chatId],
   });
   return rows[0];

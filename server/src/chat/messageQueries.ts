@@ -1,6 +1,6 @@
 import type { Database } from '../db/pool.ts';
-import { getEnqueueNotificationsSql } from '../notifications/queue.ts';
-import { getPublishEventSql } from '../realtime/events.ts';
+import { buildEnqueueNotificationsSql } from '../notifications/queue.ts';
+import { buildPublishEventSql } from '../realtime/events.ts';
 import type { Message, MessageInput, MessagePage, MessageRange } from './schemas.ts';
 
 const PAGE_SIZE = 50;
@@ -26,8 +26,8 @@ const INSERT_MESSAGE_SQL = `
     UPDATE chats SET last_sequence = sequence FROM message WHERE id = $1
   )
   SELECT ${MESSAGE_COLUMNS} FROM message,
-    LATERAL (${getPublishEventSql('ARRAY[$6::uuid, sender_id]', EVENT_SQL)}) AS events,
-    LATERAL (${getEnqueueNotificationsSql(NOTIFICATIONS_SQL)}) AS jobs`;
+    LATERAL (${buildPublishEventSql('ARRAY[$6::uuid, sender_id]', EVENT_SQL)}) AS events,
+    LATERAL (${buildEnqueueNotificationsSql(NOTIFICATIONS_SQL)}) AS jobs`;
 
 /**
  * Stores a message, publishes its event and queues its notification. One statement does all three, so the chat's lock

@@ -1,15 +1,5 @@
-import { z } from 'zod';
 import type { Database } from '../db/pool.ts';
-
-export const chatPreviewSchema = z
-  .object({
-    chatId: z.uuid(),
-    lastMessage: z.object({ text: z.string(), isOwn: z.boolean() }).nullable(),
-    unreadCount: z.int(),
-  })
-  .meta({ id: 'ChatPreview' });
-
-export type ChatPreview = z.infer<typeof chatPreviewSchema>;
+import type { ChatPreview } from './schemas.ts';
 
 const PREVIEW_LENGTH = 120;
 
@@ -19,11 +9,6 @@ export const IS_UNREAD_SQL = `sender_id <> $1
   AND sender_id NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = $1)`;
 
 const UNREAD_COUNT_SQL = `(SELECT count(*) FROM messages WHERE chat_id = chats.id AND ${IS_UNREAD_SQL})`;
-
-/** Creates the chat of an invite. Call it in the transaction that accepts the invite. */
-export async function insertChat(db: Database, inviteId: string): Promise<void> {
-  await db.query('INSERT INTO chats (invite_id) VALUES ($1)', [inviteId]);
-}
 
 /** Returns the previews by invite id. An invite that was never accepted has no entry. */
 export async function getChatPreviews(

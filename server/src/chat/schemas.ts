@@ -53,9 +53,18 @@ export const messagePageSchema = z
   })
   .meta({ id: 'MessagePage' });
 
+export const chatPreviewSchema = z
+  .object({
+    chatId: z.uuid(),
+    lastMessage: z.object({ text: z.string(), isOwn: z.boolean() }).nullable(),
+    unreadCount: z.int(),
+  })
+  .meta({ id: 'ChatPreview' });
+
 export const readMarkSchema = z.object({ sequence: z.int().min(0).max(MAX_SEQUENCE) });
 
 export type Chat = z.infer<typeof chatSchema>;
+export type ChatPreview = z.infer<typeof chatPreviewSchema>;
 export type Message = z.infer<typeof messageSchema>;
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type MessageRange = z.infer<typeof messageRangeSchema>;

@@ -1,12 +1,13 @@
 import type { Pool } from 'pg';
 import type { Database } from '../db/pool.ts';
+import { MINUTE_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { type ChatRow, findChat, findChatByInvite, upsertReadMark } from './chatQueries.ts';
 import { findMessageByRequest, getMessagePage, insertMessage } from './messageQueries.ts';
 import type { Chat, Message, MessageInput, MessagePage, MessageRange } from './schemas.ts';
 
-const MESSAGE_RATE_LIMIT: RateLimit = { name: 'chat_message', maxCount: 60, windowSeconds: 60 };
+const MESSAGES_PER_USER: RateLimit = { name: 'chat_message', maxCount: 60, windowMs: MINUTE_MS };
 
 function getReadonlyReason(chat: ChatRow): Chat['reason'] {
   if (chat.isPartnerDeleted) return 'partner_deleted';
@@ -53,7 +54,7 @@ export async function sendMessage(
 ): Promise<{ message: Message; isReplay: boolean }> {
   const [chat] = await Promise.all([
     requireChat(pool, senderId, input.chatId),
-    consumeRateLimit(pool, MESSAGE_RATE_LIMIT, senderId),
+    consumeRateLimit(pool, MESSAGES_PER_USER, senderId),
   ]);
   const readonlyReason = getReadonlyReason(chat);
   if (!readonlyReason) {

@@ -1,15 +1,9 @@
 import type { Pool } from 'pg';
 import type { Club, Court } from '../clubs/schemas.ts';
-import { type Database, runTransaction } from '../db/pool.ts';
+import { type Database, lockKey, runTransaction } from '../db/pool.ts';
 import { updatePosition } from '../profiles/queries.ts';
 import type { ImportedClub } from './clubFile.ts';
-import {
-  getClubsBySourceId,
-  getUserIdsLocatedAtClubs,
-  insertNumberedCourts,
-  lockImports,
-  upsertClubs,
-} from './queries.ts';
+import { getClubsBySourceId, getUserIdsLocatedAtClubs, insertNumberedCourts, upsertClubs } from './queries.ts';
 
 const IMPORTED_FIELDS = ['name', 'city', 'countryCode', 'lat', 'lon', 'timeZone'] as const;
 
@@ -49,7 +43,7 @@ export function importClubs(
   { isDryRun }: { isDryRun: boolean },
 ): Promise<ClubChange[]> {
   return runTransaction(pool, async (client) => {
-    await lockImports(client);
+    await lockKey(client, 'import_clubs');
     const sourceIds = clubs.map(({ sourceId }) => sourceId);
     const storedClubs = await getClubsBySourceId(client, sourceIds);
     const changes = clubs.flatMap((club) => compareClub(club, storedClubs.get(club.sourceId)) ?? []);

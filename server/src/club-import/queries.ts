@@ -3,11 +3,6 @@ import type { Club, Court } from '../clubs/schemas.ts';
 import type { Database } from '../db/pool.ts';
 import type { ImportedClub } from './clubFile.ts';
 
-/** Makes a concurrent import wait until this transaction ends. */
-export async function lockImports(db: Database): Promise<void> {
-  await db.query("SELECT pg_advisory_xact_lock(hashtext('import_clubs'))");
-}
-
 export async function getClubsBySourceId(db: Database, sourceIds: string[]): Promise<Map<string, Club>> {
   const { rows } = await db.query<Club & { sourceId: string }>(
     `SELECT ${CLUB_COLUMNS}, source_id AS "sourceId" FROM clubs WHERE source_id = ANY($1)`,

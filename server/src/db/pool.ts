@@ -24,13 +24,21 @@ export async function runTransaction<Result>(
     await client.query('BEGIN');
     const result = await runQueries(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // A ROLLBACK fails when the connection is lost. The pool then discards the client, and `error` remains the cause.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      (rollbackError: Error) => client.release(rollbackError),
+    );
     throw error;
-  } finally {
-    client.release();
   }
+}
+
+/** Serializes the transactions that lock `key`, where no row exists to lock. */
+export async function lockKey(db: Database, key: string): Promise<void> {
+  await db.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
 }
 
 /** Returns the row of a query that always yields one, such as INSERT … RETURNING or an aggregate. */

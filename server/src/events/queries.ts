@@ -1,20 +1,21 @@
 import { type Database, getOnlyRow } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
+import { splitPage } from '../http/paging.ts';
 import type { ClubEvent, ClubEventQuery, EventInput, EventPage, NewEvent } from './schemas.ts';
 
 const PAGE_SIZE = 20;
 
-const SIGNUP_COUNT = '(SELECT count(*)::int FROM event_signups WHERE event_id = club_events.id)';
+const SIGNUP_COUNT_SQL = '(SELECT count(*)::int FROM event_signups WHERE event_id = club_events.id)';
 const SELECT_EVENTS = `
   SELECT club_events.id, title, starts_at AS start, ends_at AS end, min_level AS "minLevel", max_level AS "maxLevel",
-    capacity, ${SIGNUP_COUNT} AS "signupCount",
-    CASE WHEN cancelled_at IS NOT NULL THEN 'cancelled' WHEN ${SIGNUP_COUNT} >= capacity THEN 'full' ELSE 'open' END
+    capacity, ${SIGNUP_COUNT_SQL} AS "signupCount",
+    CASE WHEN cancelled_at IS NOT NULL THEN 'cancelled' WHEN ${SIGNUP_COUNT_SQL} >= capacity THEN 'full' ELSE 'open' END
       AS status,
     json_build_object('id', clubs.id, 'name', name, 'city', city, 'timeZone', time_zone) AS club
   FROM club_events JOIN clubs ON clubs.id = club_id`;
 
 /** SQL for the events that user $1 sees: those of a preferred, joined or administered club, and their sign-ups. */
-const VISIBLE_TO_USER = `(
+const IS_VISIBLE_SQL = `(
   club_id = ANY(ARRAY(
     SELECT unnest(club_ids) FROM profiles WHERE user_id = $1
     UNION SELECT club_id FROM club_memberships WHERE user_id = $1
@@ -44,8 +45,8 @@ async function selectEventPage(
      ORDER BY starts_at ${direction}, club_events.id ${direction} LIMIT ${PAGE_SIZE + 1}`,
     [filterId, now, cursor],
   );
-  const events = rows.slice(0, PAGE_SIZE);
-  return { events, nextCursor: rows.length > PAGE_SIZE ? (events.at(-1)?.id ?? null) : null };
+  const { pageRows, nextCursor } = splitPage(rows, PAGE_SIZE, ({ id }) => [id]);
+  return { events: pageRows, nextCursor };
 }
 
 export function getClubEventPage(db: Database, clubId: string, query: ClubEventQuery, now: Date): Promise<EventPage> {
@@ -58,7 +59,7 @@ export function getVisibleEventPage(
   cursor: string | undefined,
   now: Date,
 ): Promise<EventPage> {
-  return selectEventPage(db, VISIBLE_TO_USER, userId, { period: 'upcoming', cursor }, now);
+  return selectEventPage(db, IS_VISIBLE_SQL, userId, { period: 'upcoming', cursor }, now);
 }
 
 async function selectEvent(db: Database, filter: string, filterId: string, eventId: string): Promise<ClubEvent> {
@@ -75,7 +76,7 @@ export function getClubEvent(db: Database, clubId: string, eventId: string): Pro
 }
 
 export function getVisibleEvent(db: Database, userId: string, eventId: string): Promise<ClubEvent> {
-  return selectEvent(db, VISIBLE_TO_USER, userId, eventId);
+  return selectEvent(db, IS_VISIBLE_SQL, userId, eventId);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clubSummarySchema } from '../clubs/schemas.ts';
+import { HOUR_MS } from '../durations.ts';
 import { createLineSchema, idSchema, instantInputSchema, instantSchema } from '../http/schemas.ts';
 import { clubPlayerSchema } from '../portal/schemas.ts';
 import { LEVELS } from '../profiles/attributes.ts';
@@ -17,7 +18,7 @@ export const eventInputSchema = z
     maxLevel: levelSchema,
     capacity: z.int().min(1).max(MAX_CAPACITY),
   })
-  .refine(({ start, end }) => end > start && Number(end) - Number(start) <= MAX_DURATION_HOURS * 3_600_000, {
+  .refine(({ start, end }) => end > start && Number(end) - Number(start) <= MAX_DURATION_HOURS * HOUR_MS, {
     path: ['end'],
     when: ({ issues }) => issues.length === 0,
     error: `expected a time after start, by at most ${MAX_DURATION_HOURS} hours`,

@@ -1,11 +1,16 @@
 import type { Pool } from 'pg';
 import { type Database, runTransaction } from '../db/pool.ts';
+import { HOUR_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';
 import { publishEvent } from '../realtime/events.ts';
 import { getClubEvent, insertEvent, lockEvent, markEventCancelled, updateEvent } from './queries.ts';
 import type { ClubEvent, EventInput, NewEvent } from './schemas.ts';
 import { getSignups } from './signupQueries.ts';
+
+// Each new time emails every signed-up user.
+const EDITS_PER_EVENT: RateLimit = { name: 'edits_per_event', maxCount: 20, windowMs: HOUR_MS };
 
 function validateStart({ start }: EventInput, now: Date): void {
   if (start <= now) throw new ApiError('event_start_in_past', `start ${start.toISOString()} is not in the future`);
@@ -43,13 +48,14 @@ export async function createEvent(pool: Pool, clubId: string, event: NewEvent, n
 }
 
 /** A narrower level range applies to new sign-ups only. */
-export function editEvent(
+export async function editEvent(
   pool: Pool,
   clubId: string,
   eventId: string,
   input: EventInput,
   now: Date,
 ): Promise<ClubEvent> {
+  await consumeRateLimit(pool, EDITS_PER_EVENT, `${clubId}:${eventId}`);
   return runTransaction(pool, async (client) => {
     await lockEvent(client, eventId);
     const event = await getClubEvent(client, clubId, eventId);

@@ -1,9 +1,10 @@
 import type { Pool } from 'pg';
-import { type Database, runTransaction } from '../db/pool.ts';
+import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { getAdminIds } from '../portal/admins.ts';
 import { getLevelIndex, LEVELS } from '../profiles/attributes.ts';
 import { requireProfile } from '../profiles/queries.ts';
+import { runUserTransaction } from '../profiles/userLocks.ts';
 import { publishEvent } from '../realtime/events.ts';
 import { getVisibleEvent, getVisibleEventPage, lockEvent } from './queries.ts';
 import type { ClubEvent, PlayerEvent, PlayerEventPage, SignupRefusal } from './schemas.ts';
@@ -60,7 +61,7 @@ export async function getPlayerEventPage(
 
 /** Repeating the call changes nothing. */
 export function signUpForEvent(pool: Pool, userId: string, eventId: string, now: Date): Promise<void> {
-  return runTransaction(pool, async (client) => {
+  return runUserTransaction(pool, userId, async (client) => {
     const event = await lockPlayerEvent(client, userId, eventId, now);
     if (event.isSignedUp && event.status !== 'cancelled') return;
     if (event.signupRefusal) throw new ApiError(event.signupRefusal, REFUSAL_MESSAGES[event.signupRefusal]);
@@ -70,7 +71,7 @@ export function signUpForEvent(pool: Pool, userId: string, eventId: string, now:
 }
 
 export function withdrawFromEvent(pool: Pool, userId: string, eventId: string, now: Date): Promise<void> {
-  return runTransaction(pool, async (client) => {
+  return runUserTransaction(pool, userId, async (client) => {
     const event = await lockPlayerEvent(client, userId, eventId, now);
     if (!event.isSignedUp) return;
     if (event.start <= now) throw new ApiError('event_started', REFUSAL_MESSAGES.event_started);

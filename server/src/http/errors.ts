@@ -4,7 +4,6 @@ import { chatErrorStatuses } from '../chat/errorStatuses.ts';
 import { clubErrorStatuses } from '../clubs/errorStatuses.ts';
 import { eventErrorStatuses } from '../events/errorStatuses.ts';
 import { inviteErrorStatuses } from '../invites/errorStatuses.ts';
-import { matchingErrorStatuses } from '../matching/errorStatuses.ts';
 import { notificationErrorStatuses } from '../notifications/errorStatuses.ts';
 import { portalErrorStatuses } from '../portal/errorStatuses.ts';
 import { resultErrorStatuses } from '../results/errorStatuses.ts';
@@ -23,7 +22,6 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
   ...authErrorStatuses,
   ...clubErrorStatuses,
-  ...matchingErrorStatuses,
   ...inviteErrorStatuses,
   ...chatErrorStatuses,
   ...notificationErrorStatuses,

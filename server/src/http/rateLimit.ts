@@ -5,7 +5,7 @@ import { ApiError } from './errors.ts';
 export interface RateLimit {
   name: string;
   maxCount: number;
-  windowSeconds: number;
+  windowMs: number;
 }
 
 function createLimiter(pool: Pool, limit: RateLimit): RateLimiterPostgres {
@@ -17,7 +17,7 @@ function createLimiter(pool: Pool, limit: RateLimit): RateLimiterPostgres {
     clearExpiredByTimeout: false,
     keyPrefix: limit.name,
     points: limit.maxCount,
-    duration: limit.windowSeconds,
+    duration: limit.windowMs / 1000,
   });
 }
 
@@ -30,7 +30,7 @@ export async function consumeRateLimit(pool: Pool, limit: RateLimit, key: string
     const retrySeconds = Math.ceil(rejection.msBeforeNext / 1000);
     throw new ApiError(
       'rate_limited',
-      `${limit.name} allows ${limit.maxCount} requests in ${limit.windowSeconds} s: retry in ${retrySeconds} s`,
+      `${limit.name} allows ${limit.maxCount} requests in ${limit.windowMs / 1000} s: retry in ${retrySeconds} s`,
     );
   }
 }

@@ -1,10 +1,11 @@
 import type { Database } from '../db/pool.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';
-import { getPublishEventSql, publishEvent } from '../realtime/events.ts';
-import { type LockedInvite, lockUsers } from './locks.ts';
-import { getOpenInviteCondition } from './openInvites.ts';
+import { lockUsers } from '../profiles/userLocks.ts';
+import { buildPublishEventSql, publishEvent } from '../realtime/events.ts';
+import type { LockedInvite } from './locks.ts';
+import { buildIsOpenSql } from './openInvites.ts';
 import { updateInviteStatus } from './queries.ts';
-import { getParticipantCondition, getPartnerIdExpression } from './status.ts';
+import { buildIsParticipantSql, buildPartnerIdSql } from './status.ts';
 
 type CancellableInvite = Pick<LockedInvite, 'id' | 'fromId' | 'toId' | 'partnerId' | 'slotStart'>;
 
@@ -14,7 +15,7 @@ interface InviteScope {
   partnerId?: string;
 }
 
-const SCOPE_CONDITION = `${getParticipantCondition('$1')} AND ($2::uuid IS NULL OR ${getParticipantCondition('$2')})`;
+const IS_IN_SCOPE_SQL = `${buildIsParticipantSql('$1')} AND ($2::uuid IS NULL OR ${buildIsParticipantSql('$2')})`;
 
 /** Cancels a locked invite, and notifies `invite.partnerId` unless the match has already started. */
 export async function applyCancellation(db: Database, invite: CancellableInvite, now: Date): Promise<void> {
@@ -27,7 +28,7 @@ export async function applyCancellation(db: Database, invite: CancellableInvite,
 /** `conditionSql` reads the acting user's id from $1. The caller holds that user's row lock. */
 async function cancelInvitesWhere(db: Database, conditionSql: string, values: unknown[], now: Date): Promise<void> {
   const { rows } = await db.query<CancellableInvite>(
-    `SELECT id, from_id AS "fromId", to_id AS "toId", ${getPartnerIdExpression('$1')} AS "partnerId",
+    `SELECT id, from_id AS "fromId", to_id AS "toId", ${buildPartnerIdSql('$1')} AS "partnerId",
        slot_start AS "slotStart"
      FROM invites WHERE ${conditionSql}
      ORDER BY id FOR NO KEY UPDATE`,
@@ -39,8 +40,8 @@ async function cancelInvitesWhere(db: Database, conditionSql: string, values: un
 async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<void> {
   const eventSql = "json_build_object('type', 'chat.readonly', 'chatId', chats.id)";
   await db.query(
-    `SELECT (${getPublishEventSql('ARRAY[from_id, to_id]', eventSql)})
-     FROM invites JOIN chats ON chats.invite_id = invites.id WHERE ${SCOPE_CONDITION}`,
+    `SELECT (${buildPublishEventSql('ARRAY[from_id, to_id]', eventSql)})
+     FROM invites JOIN chats ON chats.invite_id = invites.id WHERE ${IS_IN_SCOPE_SQL}`,
     [scope.userId, scope.partnerId],
   );
 }
@@ -51,14 +52,14 @@ async function publishReadOnlyChats(db: Database, scope: InviteScope): Promise<v
  */
 export async function cancelOpenInvites(db: Database, scope: InviteScope, now: Date): Promise<void> {
   await lockUsers(db, scope.partnerId ? [scope.userId, scope.partnerId] : [scope.userId]);
-  const conditionSql = `${SCOPE_CONDITION} AND ${getOpenInviteCondition('$3')}`;
+  const conditionSql = `${IS_IN_SCOPE_SQL} AND ${buildIsOpenSql('$3')}`;
   await cancelInvitesWhere(db, conditionSql, [scope.userId, scope.partnerId, now], now);
   await publishReadOnlyChats(db, scope);
 }
 
 /** After a profile edit, cancels the user's pending invites that a women-only setting forbids. Accepted matches stay. */
 export async function cancelWomenOnlyConflicts(db: Database, userId: string, now: Date): Promise<void> {
-  const conditionSql = `${getParticipantCondition('$1')} AND status = 'pending' AND expires_at > $2 AND (
+  const conditionSql = `${buildIsParticipantSql('$1')} AND status = 'pending' AND expires_at > $2 AND (
     SELECT bool_or(is_women_only) AND bool_or(gender IS DISTINCT FROM 'woman')
     FROM profiles WHERE user_id IN (from_id, to_id)
   )`;

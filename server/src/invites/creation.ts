@@ -1,17 +1,20 @@
 import type { Pool } from 'pg';
 import { getCourts } from '../clubs/queries.ts';
 import { type Database, runTransaction } from '../db/pool.ts';
+import { HOUR_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';
+import { lockActiveUser, lockUsers } from '../profiles/userLocks.ts';
 import { publishEvent } from '../realtime/events.ts';
-import { getLikeliestStart, listDateOptions } from './dateOptions.ts';
 import { validateRecipient } from './eligibility.ts';
 import { incrementInviteCounter } from './limit.ts';
-import { lockUsers } from './locks.ts';
 import { expireStaleInvite, findInviteIdByRequest, insertInvite, isPreferredClub } from './queries.ts';
-import { getPairSchedule } from './schedule.ts';
-import type { InviteOptions, NewInvite } from './schemas.ts';
+import type { NewInvite } from './schemas.ts';
 import { getLatestSlotStart, INVITE_HORIZON_DAYS } from './timing.ts';
+
+// Premium has no daily limit, and each invite sends an email.
+const INVITES_PER_USER: RateLimit = { name: 'invites_per_user', maxCount: 100, windowMs: HOUR_MS };
 
 function validateSlotStart(slotStart: Date, now: Date): void {
   if (slotStart > now && slotStart <= getLatestSlotStart(now)) return;
@@ -31,10 +34,12 @@ async function validateVenue(db: Database, fromId: string, { toId, clubId, court
 }
 
 /** Returns the id of the new invite, or of the one that `input.requestId` already created. */
-export function createInvite(pool: Pool, fromId: string, input: NewInvite, now: Date): Promise<string> {
+export async function createInvite(pool: Pool, fromId: string, input: NewInvite, now: Date): Promise<string> {
   const { toId } = input;
+  await consumeRateLimit(pool, INVITES_PER_USER, fromId);
   return runTransaction(pool, async (client) => {
     await lockUsers(client, [fromId, toId]);
+    await lockActiveUser(client, fromId);
     const replayedId = await findInviteIdByRequest(client, fromId, input.requestId);
     if (replayedId) return replayedId;
 
@@ -51,17 +56,4 @@ export function createInvite(pool: Pool, fromId: string, input: NewInvite, now: 
     await enqueueNotifications(client, [{ userId: toId, type: 'invite_received', inviteId }]);
     return inviteId;
   });
-}
-
-export async function getInviteOptions(db: Database, fromId: string, toId: string, now: Date): Promise<InviteOptions> {
-  await validateRecipient(db, fromId, toId, now);
-  const { viewerMask, sharedMask, busyRanges, clubs } = await getPairSchedule(db, fromId, toId, now);
-  // Only a past partner can share no slot.
-  const hasSharedSlots = sharedMask !== 0;
-  const availabilityMask = hasSharedSlots ? sharedMask : viewerMask;
-  const schedules = [...new Set(clubs.map(({ timeZone }) => timeZone))].map((timeZone) => {
-    const dates = listDateOptions({ availabilityMask, busyRanges, timeZone }, now);
-    return { timeZone, dates, likeliestStart: getLikeliestStart(dates, now) };
-  });
-  return { clubs, schedules, hasSharedSlots };
 }

@@ -1,14 +1,14 @@
 import type { Database } from '../db/pool.ts';
-import { getOpenInviteCondition } from './openInvites.ts';
+import { buildIsOpenSql } from './openInvites.ts';
 import type { Invite, InviteListQuery } from './schemas.ts';
 import {
-  getDirectionExpression,
-  getParticipantCondition,
-  getPartnerIdExpression,
-  getPhaseExpression,
-  getStatusExpression,
+  buildDirectionSql,
+  buildIsParticipantSql,
+  buildPartnerIdSql,
+  buildPhaseSql,
+  buildStatusSql,
   INVITE_PHASES,
-  MATCH_INTERVAL,
+  MATCH_INTERVAL_SQL,
 } from './status.ts';
 
 export type InviteRow = Omit<Invite, 'partner' | 'compatibility' | 'chatPreview'>;
@@ -17,9 +17,9 @@ export type InviteRow = Omit<Invite, 'partner' | 'compatibility' | 'chatPreview'
 
 const INVITE_COLUMNS = `
   invites.id, from_id AS "fromId", to_id AS "toId", club_id AS "clubId", court_id AS "courtId",
-  ${getDirectionExpression('$1')} AS direction, ${getPartnerIdExpression('$1')} AS "partnerId",
-  ${getStatusExpression('$2')} AS status, ${getPhaseExpression('$2')} AS phase,
-  slot_start AS "slotStart", slot_start + ${MATCH_INTERVAL} AS "slotEnd",
+  ${buildDirectionSql('$1')} AS direction, ${buildPartnerIdSql('$1')} AS "partnerId",
+  ${buildStatusSql('$2')} AS status, ${buildPhaseSql('$2')} AS phase,
+  slot_start AS "slotStart", slot_start + ${MATCH_INTERVAL_SQL} AS "slotEnd",
   created_at AS "createdAt", expires_at AS "expiresAt",
   (SELECT id FROM chats WHERE invite_id = invites.id) AS "chatId",
   (SELECT json_build_object('id', id, 'name', name, 'city', city, 'timeZone', time_zone)
@@ -33,7 +33,7 @@ export async function findInviteRow(
   now: Date,
 ): Promise<InviteRow | undefined> {
   const { rows } = await db.query<InviteRow>(
-    `SELECT ${INVITE_COLUMNS} FROM invites WHERE id = $3 AND ${getParticipantCondition('$1')}`,
+    `SELECT ${INVITE_COLUMNS} FROM invites WHERE id = $3 AND ${buildIsParticipantSql('$1')}`,
     [userId, now, inviteId],
   );
   return rows[0];
@@ -42,7 +42,7 @@ export async function findInviteRow(
 export async function findNextMatchRow(db: Database, userId: string, now: Date): Promise<InviteRow | undefined> {
   const { rows } = await db.query<InviteRow>(
     `SELECT ${INVITE_COLUMNS} FROM invites
-     WHERE ${getParticipantCondition('$1')} AND status = 'accepted' AND ${getOpenInviteCondition('$2')}
+     WHERE ${buildIsParticipantSql('$1')} AND status = 'accepted' AND ${buildIsOpenSql('$2')}
      ORDER BY slot_start LIMIT 1`,
     [userId, now],
   );
@@ -55,11 +55,11 @@ export async function listInviteRows(
   userId: string,
   { direction, cursor, limit }: InviteListQuery & { limit: number },
   now: Date,
-): Promise<(InviteRow & { cursor: string })[]> {
-  const { rows } = await db.query<InviteRow & { cursor: string }>(
-    `SELECT ${INVITE_COLUMNS}, concat_ws('_', phase_index, sort_value, invites.id) AS cursor
+): Promise<(InviteRow & { sortKey: string[] })[]> {
+  const { rows } = await db.query<InviteRow & { sortKey: string[] }>(
+    `SELECT ${INVITE_COLUMNS}, ARRAY[phase_index::text, sort_value::text, invites.id::text] AS "sortKey"
      FROM invites,
-       LATERAL (SELECT ${getPhaseExpression('$2')} AS name) phase,
+       LATERAL (SELECT ${buildPhaseSql('$2')} AS name) phase,
        LATERAL (
          SELECT array_position($3::text[], phase.name) AS phase_index,
            CASE phase.name

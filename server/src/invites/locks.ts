@@ -1,9 +1,6 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
-import { getParticipantCondition, getPartnerIdExpression, getStatusExpression, type InviteStatus } from './status.ts';
-
-// Lock order: users by id, then invites by id, then any other table. A user's row lock serializes every rule that
-// spans several invites: the daily limit, the pending pair, overlapping matches, blocks and account deletion.
+import { buildIsParticipantSql, buildPartnerIdSql, buildStatusSql, type InviteStatus } from './status.ts';
 
 export interface LockedInvite {
   id: string;
@@ -15,11 +12,6 @@ export interface LockedInvite {
   chatId: string | null;
 }
 
-/** NO KEY UPDATE lets other transactions keep inserting rows that reference these users. */
-export async function lockUsers(db: Database, userIds: string[]): Promise<void> {
-  await db.query('SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
-}
-
 export function createInviteNotFoundError(inviteId: string): ApiError {
   return new ApiError('not_found', `the user has no invite with the id ${inviteId}`);
 }
@@ -28,15 +20,15 @@ export function createInviteNotFoundError(inviteId: string): ApiError {
 export async function lockInvite(db: Database, inviteId: string, userId: string, now: Date): Promise<LockedInvite> {
   await db.query(
     `SELECT FROM invites JOIN users ON users.id IN (from_id, to_id)
-     WHERE invites.id = $1 AND ${getParticipantCondition('$2')}
+     WHERE invites.id = $1 AND ${buildIsParticipantSql('$2')}
      ORDER BY users.id FOR NO KEY UPDATE OF users`,
     [inviteId, userId],
   );
   const { rows } = await db.query<LockedInvite>(
-    `SELECT invites.id, from_id AS "fromId", to_id AS "toId", ${getPartnerIdExpression('$2')} AS "partnerId",
-       ${getStatusExpression('$3')} AS status, slot_start AS "slotStart", chats.id AS "chatId"
+    `SELECT invites.id, from_id AS "fromId", to_id AS "toId", ${buildPartnerIdSql('$2')} AS "partnerId",
+       ${buildStatusSql('$3')} AS status, slot_start AS "slotStart", chats.id AS "chatId"
      FROM invites LEFT JOIN chats ON chats.invite_id = invites.id
-     WHERE invites.id = $1 AND ${getParticipantCondition('$2')}
+     WHERE invites.id = $1 AND ${buildIsParticipantSql('$2')}
      FOR NO KEY UPDATE OF invites`,
     [inviteId, userId, now],
   );

@@ -1,6 +1,6 @@
 import { type Database, getOnlyRow } from '../db/pool.ts';
 import type { NewInvite } from './schemas.ts';
-import { getPairCondition, type InviteStatus, MATCH_INTERVAL } from './status.ts';
+import { buildIsPairSql, type InviteStatus, MATCH_INTERVAL_SQL } from './status.ts';
 import { getExpiryTime } from './timing.ts';
 
 export async function findInviteIdByRequest(db: Database, fromId: string, requestId: string): Promise<string | null> {
@@ -11,11 +11,19 @@ export async function findInviteIdByRequest(db: Database, fromId: string, reques
   return rows[0]?.id ?? null;
 }
 
+export async function hasInviteBetween(db: Database, firstId: string, secondId: string): Promise<boolean> {
+  const { rowCount } = await db.query(`SELECT FROM invites WHERE ${buildIsPairSql('$1', '$2')} LIMIT 1`, [
+    firstId,
+    secondId,
+  ]);
+  return rowCount === 1;
+}
+
 /** Tells whether the pair has an accepted match that has started. */
 export async function hasPastMatch(db: Database, firstId: string, secondId: string, now: Date): Promise<boolean> {
   const { rowCount } = await db.query(
     `SELECT FROM invites
-     WHERE ${getPairCondition('$1', '$2')} AND status IN ('accepted', 'completed') AND slot_start <= $3 LIMIT 1`,
+     WHERE ${buildIsPairSql('$1', '$2')} AND status IN ('accepted', 'completed') AND slot_start <= $3 LIMIT 1`,
     [firstId, secondId, now],
   );
   return rowCount === 1;
@@ -25,7 +33,7 @@ export async function hasOverlappingMatch(db: Database, userIds: string[], slotS
   const { rowCount } = await db.query(
     `SELECT FROM invites
      WHERE (from_id = ANY($1) OR to_id = ANY($1)) AND status = 'accepted'
-       AND slot_start > $2::timestamptz - ${MATCH_INTERVAL} AND slot_start < $2::timestamptz + ${MATCH_INTERVAL}
+       AND slot_start > $2::timestamptz - ${MATCH_INTERVAL_SQL} AND slot_start < $2::timestamptz + ${MATCH_INTERVAL_SQL}
      LIMIT 1`,
     [userIds, slotStart],
   );
@@ -44,7 +52,7 @@ export async function isPreferredClub(db: Database, userIds: string[], clubId: s
 export async function expireStaleInvite(db: Database, firstId: string, secondId: string, now: Date): Promise<void> {
   await db.query(
     `UPDATE invites SET status = 'expired', status_changed_at = expires_at
-     WHERE ${getPairCondition('$1', '$2')} AND status = 'pending' AND expires_at <= $3`,
+     WHERE ${buildIsPairSql('$1', '$2')} AND status = 'pending' AND expires_at <= $3`,
     [firstId, secondId, now],
   );
 }

@@ -1,8 +1,9 @@
 import { runTransaction } from '../db/pool.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { idParamsSchema } from '../http/schemas.ts';
-import { createInvite, getInviteOptions } from './creation.ts';
+import { createInvite } from './creation.ts';
 import { lockInvite } from './locks.ts';
+import { getInviteOptions } from './options.ts';
 import {
   inviteListQuerySchema,
   inviteOptionsSchema,

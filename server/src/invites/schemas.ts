@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { chatPreviewSchema } from '../chat/previewQueries.ts';
+import { chatPreviewSchema } from '../chat/schemas.ts';
 import { clubSummarySchema, courtSchema } from '../clubs/schemas.ts';
+import { createCursorSchema } from '../http/paging.ts';
 import { idSchema, instantInputSchema, instantSchema } from '../http/schemas.ts';
 import { compatibilitySchema, partnerSchema } from '../matching/compatibilitySchemas.ts';
 import { DAY_PARTS } from '../profiles/availability.ts';
-import { CLUB_PREFERENCES } from './schedule.ts';
 import { INVITE_DIRECTIONS, INVITE_PHASES, INVITE_STATUSES } from './status.ts';
+
+export const CLUB_PREFERENCES = ['both', 'viewer', 'partner'] as const;
+
+export const freeSlotSchema = z
+  .object({ slotStart: instantSchema, timeZone: z.string() })
+  .meta({ id: 'FreeSlot', description: 'The likeliest start for a match, and the time zone of its club.' });
 
 export const newInviteSchema = z
   .object({
@@ -41,14 +47,9 @@ export const inviteSchema = z
   })
   .meta({ id: 'Invite' });
 
-const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.string().regex(/^\d$/), z.string().regex(/^-?\d{1,12}$/), idSchema]));
-
 export const inviteListQuerySchema = z.object({
   direction: z.enum(INVITE_DIRECTIONS),
-  cursor: cursorSchema.optional().describe('The `nextCursor` of the previous page'),
+  cursor: createCursorSchema(z.tuple([z.string().regex(/^\d$/), z.string().regex(/^-?\d{1,12}$/), idSchema])),
 });
 
 export const invitePageSchema = z

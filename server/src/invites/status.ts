@@ -10,14 +10,14 @@ export type InviteDirection = (typeof INVITE_DIRECTIONS)[number];
 
 // SQL fragments over the `invites` table. Each parameter is an SQL expression, such as '$1'.
 
-export const MATCH_INTERVAL = `interval '${MATCH_DURATION_MINUTES} minutes'`;
+export const MATCH_INTERVAL_SQL = `interval '${MATCH_DURATION_MINUTES} minutes'`;
 
 /** The status with expiry applied, which is why no job has to write 'expired'. */
-export function getStatusExpression(nowSql: string): string {
+export function buildStatusSql(nowSql: string): string {
   return `CASE WHEN invites.status = 'pending' AND invites.expires_at <= ${nowSql} THEN 'expired' ELSE invites.status END`;
 }
 
-export function getPhaseExpression(nowSql: string): string {
+export function buildPhaseSql(nowSql: string): string {
   return `CASE
     WHEN invites.status = 'pending' AND invites.expires_at > ${nowSql} THEN 'pending'
     WHEN invites.status <> 'accepted' THEN 'closed'
@@ -27,18 +27,18 @@ export function getPhaseExpression(nowSql: string): string {
   END`;
 }
 
-export function getPartnerIdExpression(userIdSql: string): string {
+export function buildPartnerIdSql(userIdSql: string): string {
   return `CASE WHEN invites.from_id = ${userIdSql} THEN invites.to_id ELSE invites.from_id END`;
 }
 
-export function getDirectionExpression(userIdSql: string): string {
+export function buildDirectionSql(userIdSql: string): string {
   return `CASE WHEN invites.from_id = ${userIdSql} THEN 'outgoing' ELSE 'incoming' END`;
 }
 
-export function getParticipantCondition(userIdSql: string): string {
+export function buildIsParticipantSql(userIdSql: string): string {
   return `(invites.from_id = ${userIdSql} OR invites.to_id = ${userIdSql})`;
 }
 
-export function getPairCondition(firstIdSql: string, secondIdSql: string): string {
+export function buildIsPairSql(firstIdSql: string, secondIdSql: string): string {
   return `(invites.from_id, invites.to_id) IN ((${firstIdSql}, ${secondIdSql}), (${secondIdSql}, ${firstIdSql}))`;
 }

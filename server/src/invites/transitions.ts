@@ -1,4 +1,4 @@
-import { insertChat } from '../chat/previewQueries.ts';
+import { insertChat } from '../chat/chatQueries.ts';
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { enqueueNotifications } from '../notifications/queue.ts';

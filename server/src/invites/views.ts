@@ -1,5 +1,6 @@
 import { getChatPreviews, getUnreadMessageCount } from '../chat/previewQueries.ts';
 import type { Database } from '../db/pool.ts';
+import { splitPage } from '../http/paging.ts';
 import { evaluatePairs } from '../matching/pairs.ts';
 import { DAILY_INVITE_LIMIT, getRemainingInviteCount } from './limit.ts';
 import { findInviteRow, findNextMatchRow, type InviteRow, listInviteRows } from './listQueries.ts';
@@ -48,11 +49,8 @@ export async function listInvites(
   now: Date,
 ): Promise<InvitePage> {
   const rows = await listInviteRows(db, userId, { ...query, limit: PAGE_SIZE + 1 }, now);
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  return {
-    invites: await addInviteDetails(db, userId, pageRows, now),
-    nextCursor: rows.length > PAGE_SIZE ? (pageRows.at(-1)?.cursor ?? null) : null,
-  };
+  const { pageRows, nextCursor } = splitPage(rows, PAGE_SIZE, ({ sortKey }) => sortKey);
+  return { invites: await addInviteDetails(db, userId, pageRows, now), nextCursor };
 }
 
 export async function getInviteSummary(db: Database, userId: string, now: Date): Promise<InviteSummary> {

@@ -3,11 +3,11 @@ import { ALL_SLOTS, encodeAvailability } from '../profiles/availability.ts';
 import { getBoxAround, wrapBox, type BoundingBox } from './geography.ts';
 import type { DetailedViewer } from './pairQueries.ts';
 import type { Player } from './player.ts';
-import { PLAYER_COLUMNS, PLAYER_TABLES, toPlayer, type PlayerRow } from './playerRows.ts';
+import { PLAYER_COLUMNS, PLAYER_TABLES, convertToPlayer, type PlayerRow } from './playerRows.ts';
 import type { Filters } from './suggestionSchemas.ts';
 
-const IS_IN_BOX = 'lat BETWEEN $2 AND $3 AND (lon BETWEEN $4 AND $5 OR lon BETWEEN $6 AND $7)';
-const SELECT_PLAYERS_IN_BOX = `SELECT ${PLAYER_COLUMNS} FROM ${PLAYER_TABLES} WHERE ${IS_IN_BOX}`;
+const IS_IN_BOX_SQL = 'lat BETWEEN $2 AND $3 AND (lon BETWEEN $4 AND $5 OR lon BETWEEN $6 AND $7)';
+const SELECT_PLAYERS_IN_BOX = `SELECT ${PLAYER_COLUMNS} FROM ${PLAYER_TABLES} WHERE ${IS_IN_BOX_SQL}`;
 
 /** The condition of each filter, given the placeholder of its value. */
 const FILTER_CONDITIONS: [keyof Filters, (placeholder: string) => string][] = [
@@ -19,7 +19,7 @@ const FILTER_CONDITIONS: [keyof Filters, (placeholder: string) => string][] = [
     'courtType',
     // Uncorrelated, so that it runs as hash joins and not as one scan of courts per player.
     (placeholder): string => `user_id IN (
-      SELECT user_id FROM (SELECT user_id, unnest(club_ids) AS club_id FROM profiles WHERE ${IS_IN_BOX}) preference
+      SELECT user_id FROM (SELECT user_id, unnest(club_ids) AS club_id FROM profiles WHERE ${IS_IN_BOX_SQL}) preference
       WHERE club_id IN (SELECT club_id FROM courts WHERE type = ${placeholder})
     )`,
   ],
@@ -32,7 +32,7 @@ function getBoxValues(box: BoundingBox): number[] {
 
 export async function findPlayersInBox(db: Database, box: BoundingBox, now: Date): Promise<Player[]> {
   const { rows } = await db.query<PlayerRow>(SELECT_PLAYERS_IN_BOX, [now, ...getBoxValues(box)]);
-  return rows.map(toPlayer);
+  return rows.map(convertToPlayer);
 }
 
 /** The time filter matches only slots that the viewer shares, since the rest of a candidate's week is private. */
@@ -57,5 +57,5 @@ export async function findFilteredCandidates(
     text += ` AND ${getCondition(`$${values.length}`)}`;
   }
   const { rows } = await db.query<PlayerRow>(text, values);
-  return rows.map(toPlayer);
+  return rows.map(convertToPlayer);
 }

@@ -9,7 +9,7 @@ import { findDueRegions, findDueViewers, findTimeZones, type DueViewer, type Run
 import { expandBox, type BoundingBox } from './geography.ts';
 import { getListDate, isAfterDailyRunHour } from './listDate.ts';
 import type { Player } from './player.ts';
-import { toRelations } from './playerRows.ts';
+import { convertToRelations } from './playerRows.ts';
 import { createPrunedSelector, type Selector } from './prunedRanking.ts';
 import { advanceLists, replaceLists, type StoredList } from './queries.ts';
 import { getCandidateIds } from './ranking.ts';
@@ -28,7 +28,7 @@ async function rankBatch(
   const lists: DailyList[] = [];
   for (const player of players) {
     const { date, acceptsPush, maxDistanceKm, relations } = dueViewers.get(player.id) as DueViewer;
-    const top = selectTop({ maxDistanceKm, relations: toRelations(relations), ...player });
+    const top = selectTop({ maxDistanceKm, relations: convertToRelations(relations), ...player });
     lists.push({ userId: player.id, date, acceptsPush, partnerIds: getCandidateIds(top) });
     // Lets the write of the previous batch and the worker's other jobs proceed.
     await setImmediate();

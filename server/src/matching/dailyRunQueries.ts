@@ -1,10 +1,10 @@
 import type { Database } from '../db/pool.ts';
 import type { BoundingBox } from './geography.ts';
 import {
-  CURRENT_RELATIONS,
-  PLAYER_STATUS,
+  CURRENT_RELATIONS_SQL,
+  PLAYER_STATUS_SQL,
   PLAYER_TABLES,
-  RELATIONS_AGGREGATE,
+  RELATIONS_AGGREGATE_SQL,
   type RelationRows,
 } from './playerRows.ts';
 
@@ -31,10 +31,10 @@ const FROM_DUE_VIEWERS = `
   FROM ${PLAYER_TABLES}
   JOIN json_each_text($2) AS zone (time_zone, date) USING (time_zone)
   LEFT JOIN suggestion_lists USING (user_id)
-  WHERE ${PLAYER_STATUS} NOT IN ('paused', 'suspended')
+  WHERE ${PLAYER_STATUS_SQL} NOT IN ('paused', 'suspended')
     AND ($3 OR suggestion_lists.date IS NULL OR suggestion_lists.date < zone.date::date)`;
 
-const IS_IN_REGION = 'lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7';
+const IS_IN_REGION_SQL = 'lat BETWEEN $4 AND $5 AND lon BETWEEN $6 AND $7';
 
 export async function findTimeZones(db: Database): Promise<string[]> {
   const { rows } = await db.query<{ timeZone: string }>('SELECT DISTINCT time_zone AS "timeZone" FROM users');
@@ -62,11 +62,11 @@ export async function findDueViewers(
      FROM (
        SELECT user_id AS id, zone.date, max_distance_km AS "maxDistanceKm",
          push_token IS NOT NULL AND notifications_enabled AS "acceptsPush"
-       ${FROM_DUE_VIEWERS} AND ${IS_IN_REGION}
+       ${FROM_DUE_VIEWERS} AND ${IS_IN_REGION_SQL}
      ) due LEFT JOIN (
-       SELECT viewer_id AS id, ${RELATIONS_AGGREGATE} AS relations
-       FROM ${CURRENT_RELATIONS} JOIN profiles ON user_id = viewer_id
-       WHERE ${IS_IN_REGION} GROUP BY viewer_id
+       SELECT viewer_id AS id, ${RELATIONS_AGGREGATE_SQL} AS relations
+       FROM ${CURRENT_RELATIONS_SQL} JOIN profiles ON user_id = viewer_id
+       WHERE ${IS_IN_REGION_SQL} GROUP BY viewer_id
      ) related USING (id)`,
     [scope.now, scope.datesByTimeZone, scope.isForced, region.south, region.north, region.west, region.east],
   );

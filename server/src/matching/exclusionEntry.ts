@@ -2,7 +2,7 @@ import { getLevel } from '../profiles/attributes.ts';
 import type { Exclusion, ResolutionCode } from './exclusionSchemas.ts';
 import { calculateFactorValues } from './factors.ts';
 import type { DetailedCandidate } from './pairQueries.ts';
-import { toPartner } from './pairs.ts';
+import { convertToPartner } from './pairs.ts';
 import { countSharedSlots, getDisplayDistanceKm, type Player, type Viewer } from './player.ts';
 import { allocatePoints, DOWN_RANK_FACTORS, FACTOR_WEIGHTS, type DownRankCode } from './score.ts';
 
@@ -20,9 +20,9 @@ function getDeclineDetail(viewer: Viewer, candidate: Player): { source: 'decline
 }
 
 /** Builds the resolution center's entry for a candidate to whom `code` applies. */
-export function toExclusion(viewer: Viewer, candidate: DetailedCandidate, code: ResolutionCode): Exclusion {
+export function convertToExclusion(viewer: Viewer, candidate: DetailedCandidate, code: ResolutionCode): Exclusion {
   const distanceKm = getDisplayDistanceKm(viewer, candidate);
-  const entry = { candidate: toPartner(candidate), distanceKm, downRankedBy: null };
+  const entry = { candidate: convertToPartner(candidate), distanceKm, downRankedBy: null };
   switch (code) {
     case 'blocked':
     case 'no_shared_slot':

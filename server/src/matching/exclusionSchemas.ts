@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { instantSchema } from '../http/schemas.ts';
+import { createCursorSchema } from '../http/paging.ts';
+import { idSchema, instantSchema } from '../http/schemas.ts';
 import { availabilitySlotSchema, levelSchema, maxDistanceKmSchema, sideSchema } from '../profiles/schemas.ts';
 import { partnerSchema } from './compatibilitySchemas.ts';
 import { EXCLUSION_CODES } from './eligibility.ts';
@@ -78,10 +79,11 @@ export type Resolution = z.infer<typeof resolutionSchema>;
 export const exclusionPageParamsSchema = z.object({ code: resolutionCodeSchema });
 
 export const exclusionPageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,3}_[0-9a-f-]{36}$/, 'cursor must be the nextCursor of the previous page')
-    .optional(),
+  cursor: createCursorSchema(
+    z
+      .tuple([z.string().regex(/^\d{1,3}$/), idSchema])
+      .transform(([distanceKm, id]) => ({ distanceKm: Number(distanceKm), id })),
+  ),
 });
 
 export const exclusionPageSchema = z

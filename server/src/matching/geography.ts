@@ -21,7 +21,7 @@ export interface BoundingBox {
   east: number;
 }
 
-export function toPosition({ lat, lon }: Coordinates): Position {
+export function convertToPosition({ lat, lon }: Coordinates): Position {
   const latRadians = lat * RADIANS_PER_DEGREE;
   const lonRadians = lon * RADIANS_PER_DEGREE;
   return {

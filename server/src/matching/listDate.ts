@@ -1,8 +1,7 @@
 import moment, { type MomentZone } from 'moment-timezone';
+import { HOUR_MS, MINUTE_MS } from '../durations.ts';
 
 const DAILY_RUN_HOUR = 5;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Returns a Date whose UTC fields are the wall-clock time in `timeZone`. Cheaper than a moment, on a hot path. */
 function getWallClock(now: Date, timeZone: string): Date {

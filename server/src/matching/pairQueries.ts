@@ -1,16 +1,16 @@
 import { createBatchedQuery } from '../db/batchedQuery.ts';
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
-import { getOpenInvitesColumn, type OpenInvite } from '../invites/openInvites.ts';
+import { buildOpenInvitesSql, type OpenInvite } from '../invites/openInvites.ts';
 import type { Coordinates } from './geography.ts';
 import type { Player, Viewer } from './player.ts';
 import {
-  CURRENT_RELATIONS,
+  CURRENT_RELATIONS_SQL,
   PLAYER_COLUMNS,
   PLAYER_TABLES,
-  RELATIONS_AGGREGATE,
-  toPlayer,
-  toRelations,
+  RELATIONS_AGGREGATE_SQL,
+  convertToPlayer,
+  convertToRelations,
   type PlayerRow,
   type RelationRows,
 } from './playerRows.ts';
@@ -47,10 +47,10 @@ const IS_PREMIUM_COLUMN = `
 
 const SELECT_PAIRS = `
   SELECT ${PLAYER_COLUMNS}, ${IS_PREMIUM_COLUMN},
-    (SELECT ${RELATIONS_AGGREGATE} FROM ${CURRENT_RELATIONS} WHERE viewer_id = key.viewer_id) AS relations,
+    (SELECT ${RELATIONS_AGGREGATE_SQL} FROM ${CURRENT_RELATIONS_SQL} WHERE viewer_id = key.viewer_id) AS relations,
     max_distance_km AS "maxDistanceKm", time_zone AS "timeZone", suggestion_lists.date::text AS "listDate",
     (SELECT row_to_json(counter) FROM invite_counters counter WHERE user_id = key.viewer_id) AS counter,
-    ${getOpenInvitesColumn('key.viewer_id', '$1')} AS "openInvites",
+    ${buildOpenInvitesSql('key.viewer_id', '$1')} AS "openInvites",
     (
       SELECT json_agg(club) FROM (SELECT id, name, city FROM clubs WHERE id = ANY (club_ids) ORDER BY name) club
     ) AS clubs,
@@ -70,14 +70,18 @@ const findPairsRow = createBatchedQuery<{ viewer_id: string; candidate_ids: read
   text: SELECT_PAIRS,
 });
 
-function toDetailedCandidate(row: CandidateRow): DetailedCandidate {
-  return Object.assign(toPlayer(row), { displayName: row.displayName, clubIds: row.clubIds, isPremium: row.isPremium });
+function convertToDetailedCandidate(row: CandidateRow): DetailedCandidate {
+  return Object.assign(convertToPlayer(row), {
+    displayName: row.displayName,
+    clubIds: row.clubIds,
+    isPremium: row.isPremium,
+  });
 }
 
-function toDetailedViewer(row: PairsRow): DetailedViewer {
+function convertToDetailedViewer(row: PairsRow): DetailedViewer {
   const { lat, lon, maxDistanceKm, timeZone, isPremium, clubs, listDate, counter, openInvites } = row;
   const details = { lat, lon, timeZone, isPremium, clubs, listDate, counter, openInvites };
-  return Object.assign(toPlayer(row), { maxDistanceKm, relations: toRelations(row.relations) }, details);
+  return Object.assign(convertToPlayer(row), { maxDistanceKm, relations: convertToRelations(row.relations) }, details);
 }
 
 /**
@@ -93,7 +97,7 @@ export async function findPairs(
   const key = { viewer_id: viewerId, candidate_ids: candidateIds === 'stored' ? null : candidateIds };
   const row = await findPairsRow(db, key, now);
   if (!row) return null;
-  return { viewer: toDetailedViewer(row), candidates: (row.candidates ?? []).map(toDetailedCandidate) };
+  return { viewer: convertToDetailedViewer(row), candidates: (row.candidates ?? []).map(convertToDetailedCandidate) };
 }
 
 export async function getPairs(
@@ -105,12 +109,4 @@ export async function getPairs(
   const pairs = await findPairs(db, viewerId, candidateIds, now);
   if (!pairs) throw new ApiError('profile_required', `user ${viewerId} has no profile`);
   return pairs;
-}
-
-export async function hasInviteBetween(db: Database, firstId: string, secondId: string): Promise<boolean> {
-  const { rowCount } = await db.query(
-    'SELECT FROM invites WHERE (from_id = $1 AND to_id = $2) OR (from_id = $2 AND to_id = $1) LIMIT 1',
-    [firstId, secondId],
-  );
-  return rowCount === 1;
 }

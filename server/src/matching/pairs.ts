@@ -24,7 +24,7 @@ export interface PairEvaluation extends PairView {
   exclusionCode: ExclusionCode | null;
 }
 
-export function toPartner(candidate: DetailedCandidate): Partner {
+export function convertToPartner(candidate: DetailedCandidate): Partner {
   const { id, displayName, levelRating, style, side, coaching, communication } = candidate;
   return {
     id,
@@ -37,9 +37,9 @@ export function toPartner(candidate: DetailedCandidate): Partner {
   };
 }
 
-export function toPairView(viewer: DetailedViewer, candidate: DetailedCandidate): PairView {
+export function convertToPairView(viewer: DetailedViewer, candidate: DetailedCandidate): PairView {
   return {
-    partner: toPartner(candidate),
+    partner: convertToPartner(candidate),
     compatibility: calculateCompatibility(viewer, candidate),
     sharedSlots: decodeAvailability(viewer.availabilityMask & candidate.availabilityMask),
     sharedClubs: viewer.clubs.filter((club) => candidate.clubIds.includes(club.id)),
@@ -59,7 +59,7 @@ export async function evaluatePairs(
     pairs?.candidates.map((candidate) => [
       candidate.id,
       {
-        ...toPairView(pairs.viewer, candidate),
+        ...convertToPairView(pairs.viewer, candidate),
         isVisible: getVisibility(pairs.viewer, candidate) === 'visible',
         exclusionCode: getExclusionCode(pairs.viewer, candidate),
       },

@@ -1,13 +1,13 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
-import { hasPastMatch } from '../invites/queries.ts';
-import { getNextFreeSlot } from '../invites/schedule.ts';
+import { getNextFreeSlot } from '../invites/options.ts';
+import { hasInviteBetween, hasPastMatch } from '../invites/queries.ts';
 import { getReputation } from '../results/reputation.ts';
 import { RESOLUTION_RADIUS_KM } from './classification.ts';
 import { getExclusionCode, getVisibility } from './eligibility.ts';
 import { calculateDistanceKm } from './geography.ts';
-import { getPairs, hasInviteBetween, type DetailedCandidate, type DetailedViewer } from './pairQueries.ts';
-import { toPartnerCard } from './partnerCard.ts';
+import { getPairs, type DetailedCandidate, type DetailedViewer } from './pairQueries.ts';
+import { convertToPartnerCard } from './partnerCard.ts';
 import { deleteDismissal, upsertDismissal } from './queries.ts';
 import { regenerateSuggestions } from './suggestionLists.ts';
 import type { PartnerDetail } from './suggestionSchemas.ts';
@@ -38,7 +38,7 @@ export async function getPartnerDetail(
   const exclusionCode = getExclusionCode(viewer, candidate);
   const isAllowedRecipient = exclusionCode === null || (await hasPastMatch(db, userId, partnerId, now));
   return {
-    ...toPartnerCard(viewer, candidate),
+    ...convertToPartnerCard(viewer, candidate),
     exclusionCode,
     canInvite: isAllowedRecipient && viewer.status !== 'paused',
     nextFreeSlot: await getNextFreeSlot(db, userId, partnerId, now),

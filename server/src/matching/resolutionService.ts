@@ -1,4 +1,5 @@
 import type { Database } from '../db/pool.ts';
+import { splitPage } from '../http/paging.ts';
 import { requireProfile } from '../profiles/queries.ts';
 import { findPlayersInBox } from './candidateQueries.ts';
 import {
@@ -8,7 +9,7 @@ import {
   type Classification,
   type ListKey,
 } from './classification.ts';
-import { toExclusion } from './exclusionEntry.ts';
+import { convertToExclusion } from './exclusionEntry.ts';
 import {
   createRecordByCode,
   RESOLUTION_CODES,
@@ -41,13 +42,10 @@ async function loadExclusions(
   const candidateIds = entries.map(({ id }) => id);
   const { candidates } = await getPairs(db, viewer.id, candidateIds, now);
   return entries.flatMap(({ id, code }) =>
-    candidates.filter((candidate) => candidate.id === id).map((candidate) => toExclusion(viewer, candidate, code)),
+    candidates
+      .filter((candidate) => candidate.id === id)
+      .map((candidate) => convertToExclusion(viewer, candidate, code)),
   );
-}
-
-function parseCursor(cursor: string): ListKey {
-  const [distanceKm, id = ''] = cursor.split('_');
-  return { distanceKm: Number(distanceKm), id };
 }
 
 export async function getResolution(db: Database, userId: string, now: Date): Promise<Resolution> {
@@ -71,18 +69,15 @@ export async function getResolution(db: Database, userId: string, now: Date): Pr
 export async function getExclusionPage(
   db: Database,
   userId: string,
-  { code, cursor }: { code: ResolutionCode; cursor?: string },
+  { code, cursor }: { code: ResolutionCode; cursor?: ListKey },
   now: Date,
 ): Promise<ExclusionPage> {
   const { viewer } = await getPairs(db, userId, [], now);
   const { playersByCode } = await classifyNearbyPlayers(db, viewer, now);
-  const keys = selectNearest(viewer, playersByCode[code], PAGE_SIZE + 1, cursor ? parseCursor(cursor) : undefined);
-  const entries = keys.slice(0, PAGE_SIZE).map(({ id }) => ({ id, code }));
-  const lastKey = keys.length > PAGE_SIZE ? keys[PAGE_SIZE - 1] : undefined;
-  return {
-    exclusions: await loadExclusions(db, viewer, entries, now),
-    nextCursor: lastKey ? `${lastKey.distanceKm}_${lastKey.id}` : null,
-  };
+  const keys = selectNearest(viewer, playersByCode[code], PAGE_SIZE + 1, cursor);
+  const { pageRows, nextCursor } = splitPage(keys, PAGE_SIZE, ({ distanceKm, id }) => [distanceKm, id]);
+  const entries = pageRows.map(({ id }) => ({ id, code }));
+  return { exclusions: await loadExclusions(db, viewer, entries, now), nextCursor };
 }
 
 export async function applyProfileEdit(db: Database, userId: string, edit: ProfileEdit, now: Date): Promise<void> {

@@ -22,7 +22,7 @@ const DOWN_RANK_THRESHOLD = 0.3;
 const MILLION = 1_000_000;
 
 /** Removes floating-point error before a value is rounded or compared: 88.49999999999999 is an exact half. */
-function toMillionths(value: number): number {
+function convertToMillionths(value: number): number {
   return Math.round(value * MILLION);
 }
 
@@ -38,7 +38,7 @@ export function calculateWeightedSum(values: FactorValues): number {
 }
 
 export function calculateScore(values: FactorValues): number {
-  return Math.round(toMillionths(calculateWeightedSum(values)) / MILLION);
+  return Math.round(convertToMillionths(calculateWeightedSum(values)) / MILLION);
 }
 
 /** Splits the score into integer points by largest remainder, with ties in the order of `FACTORS`. */
@@ -47,7 +47,7 @@ export function allocatePoints(values: FactorValues): Record<Factor, number> {
   const remainders = { ...values };
   let unallocatedPoints = calculateScore(values);
   for (const factor of FACTORS) {
-    const millionths = toMillionths(FACTOR_WEIGHTS[factor] * values[factor]);
+    const millionths = convertToMillionths(FACTOR_WEIGHTS[factor] * values[factor]);
     points[factor] = Math.floor(millionths / MILLION);
     remainders[factor] = millionths % MILLION;
     unallocatedPoints -= points[factor];
@@ -60,10 +60,13 @@ export function allocatePoints(values: FactorValues): Record<Factor, number> {
 /** Orders the factors by value, highest first, then by weight. */
 export function sortFactorsByValue(values: FactorValues): Factor[] {
   return FACTORS.toSorted(
-    (first, second) => toMillionths(values[second] - values[first]) || FACTOR_WEIGHTS[second] - FACTOR_WEIGHTS[first],
+    (first, second) =>
+      convertToMillionths(values[second] - values[first]) || FACTOR_WEIGHTS[second] - FACTOR_WEIGHTS[first],
   );
 }
 
 export function getDownRankCodes(values: FactorValues): DownRankCode[] {
-  return DOWN_RANK_CODES.filter((code) => toMillionths(values[DOWN_RANK_FACTORS[code]] - DOWN_RANK_THRESHOLD) < 0);
+  return DOWN_RANK_CODES.filter(
+    (code) => convertToMillionths(values[DOWN_RANK_FACTORS[code]] - DOWN_RANK_THRESHOLD) < 0,
+  );
 }

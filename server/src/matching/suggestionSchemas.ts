@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COURT_TYPES } from '../clubs/schemas.ts';
 import { idSchema } from '../http/schemas.ts';
 import { openInviteSchema } from '../invites/openInvites.ts';
-import { freeSlotSchema } from '../invites/schedule.ts';
+import { freeSlotSchema } from '../invites/schemas.ts';
 import { availabilitySlotSchema, coachingSchema, dayPartSchema, sideSchema, styleSchema } from '../profiles/schemas.ts';
 import { reputationSchema } from '../results/reputation.ts';
 import { compatibilitySchema, partnerSchema } from './compatibilitySchemas.ts';

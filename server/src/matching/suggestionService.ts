@@ -3,14 +3,14 @@ import { ApiError } from '../http/errors.ts';
 import { calculateRemainingInviteCount } from '../invites/limit.ts';
 import { getListDate } from './listDate.ts';
 import { getPairs, type DetailedCandidate, type DetailedViewer } from './pairQueries.ts';
-import { toPartnerCard } from './partnerCard.ts';
+import { convertToPartnerCard } from './partnerCard.ts';
 import { applyPremiumPriority, selectTopCandidates, SUGGESTION_COUNT, type ScoredCandidate } from './ranking.ts';
 import { generateList, selectPartnerIds } from './suggestionLists.ts';
 import { ADVANCED_FILTER_NAMES, type Filters, type SuggestionList } from './suggestionSchemas.ts';
 
 type Selection = ScoredCandidate<DetailedCandidate>[];
 
-function assertFiltersAllowed(viewer: DetailedViewer, filters: Filters): void {
+function requireAllowedFilters(viewer: DetailedViewer, filters: Filters): void {
   const lockedName = ADVANCED_FILTER_NAMES.find((name) => filters[name] !== undefined);
   if (lockedName && !viewer.isPremium) throw new ApiError('premium_required', `the ${lockedName} filter needs Premium`);
 }
@@ -32,13 +32,13 @@ async function selectDailyList(
   return loadSelection(db, viewer, await generateList(db, viewer, now), now);
 }
 
-function toSuggestionList(viewer: DetailedViewer, selection: Selection, now: Date): SuggestionList {
+function convertToSuggestionList(viewer: DetailedViewer, selection: Selection, now: Date): SuggestionList {
   return {
     remainingInviteCount: calculateRemainingInviteCount(viewer, now),
     suggestions: applyPremiumPriority(selection).map(({ candidate, isPriority }, index) => ({
       rank: index + 1,
       isPriority,
-      ...toPartnerCard(viewer, candidate),
+      ...convertToPartnerCard(viewer, candidate),
     })),
   };
 }
@@ -50,11 +50,11 @@ export async function getSuggestions(
   now: Date,
 ): Promise<SuggestionList> {
   const { viewer, candidates } = await getPairs(db, userId, 'stored', now);
-  assertFiltersAllowed(viewer, filters);
-  if (viewer.status === 'paused') return toSuggestionList(viewer, [], now);
+  requireAllowedFilters(viewer, filters);
+  if (viewer.status === 'paused') return convertToSuggestionList(viewer, [], now);
   const selection =
     Object.keys(filters).length > 0
       ? await loadSelection(db, viewer, await selectPartnerIds(db, viewer, filters, now), now)
       : await selectDailyList(db, viewer, candidates, now);
-  return toSuggestionList(viewer, selection, now);
+  return convertToSuggestionList(viewer, selection, now);
 }

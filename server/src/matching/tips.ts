@@ -54,7 +54,7 @@ function keepBestDistance(viewer: Viewer, simulations: readonly Simulation[]): S
   return simulations.filter((simulation) => simulation.edit.type === 'add_slot' || simulation === bestDistance);
 }
 
-function toTip({ edit, editedViewer, addedPlayers }: Simulation, eligiblePlayers: readonly Player[]): Tip {
+function convertToTip({ edit, editedViewer, addedPlayers }: Simulation, eligiblePlayers: readonly Player[]): Tip {
   const top = selectTopCandidates(editedViewer, eligiblePlayers.concat(addedPlayers));
   const topTenCount = top.filter(({ candidate }) => addedPlayers.includes(candidate)).length;
   return { edit, addedCount: addedPlayers.length, topTenCount };
@@ -69,5 +69,5 @@ export function calculateTips(
   return keepBestDistance(viewer, simulateEdits(viewer, excludedPlayers))
     .sort((first, second) => second.addedPlayers.length - first.addedPlayers.length)
     .slice(0, TIP_COUNT)
-    .map((simulation) => toTip(simulation, eligiblePlayers));
+    .map((simulation) => convertToTip(simulation, eligiblePlayers));
 }

@@ -6,6 +6,7 @@ import {
   findEventDetails,
   findInviteDetails,
   findUnreadMessageDetails,
+  type InviteDetails,
   type Recipient,
   type Schedule,
 } from './queries.ts';
@@ -18,12 +19,14 @@ type MessageNotification = Extract<Notification, { chatId: string }>;
 
 const MAX_MESSAGE_PREVIEW_LENGTH = 160;
 
-/** The invite status that each notification announces, and the route that it opens. */
-const INVITE_TARGETS: Record<InviteNotification['type'], { status: string; getPath(inviteId: string): string }> = {
-  invite_received: { status: 'pending', getPath: () => '/invites?tab=incoming' },
-  invite_accepted: { status: 'accepted', getPath: (inviteId) => `/chat/${inviteId}` },
-  invite_declined: { status: 'declined', getPath: () => '/invites?tab=outgoing' },
-  invite_cancelled: { status: 'cancelled', getPath: (inviteId) => `/chat/${inviteId}` },
+/** Inviting and cancelling in a loop must not flood the recipient. Later invites still appear in the app. */
+const MAX_ANNOUNCED_INVITES_PER_PAIR = 3;
+
+const ANNOUNCED_STATUSES: Record<InviteNotification['type'], string> = {
+  invite_received: 'pending',
+  invite_accepted: 'accepted',
+  invite_declined: 'declined',
+  invite_cancelled: 'cancelled',
 };
 
 /** Formats the time in the club's zone, which it names when the recipient's clock differs. */
@@ -42,6 +45,12 @@ function formatSchedule({ startsAt, clubName, clubTimeZone }: Schedule, recipien
   return `${clubName}, ${time}`;
 }
 
+function shouldAnnounceInvite(invite: InviteDetails, type: InviteNotification['type'], now: Date): boolean {
+  if (invite.status !== ANNOUNCED_STATUSES[type]) return false;
+  if (invite.status === 'pending' && invite.expiresAt <= now) return false;
+  return invite.isOutgoing || invite.wasAccepted || invite.recentInviteCount <= MAX_ANNOUNCED_INVITES_PER_PAIR;
+}
+
 async function composeInviteNotification(
   db: Database,
   { type, userId, inviteId }: InviteNotification,
@@ -49,12 +58,13 @@ async function composeInviteNotification(
   now: Date,
 ): Promise<PushMessage | null> {
   const invite = await findInviteDetails(db, userId, inviteId);
-  const { status, getPath } = INVITE_TARGETS[type];
-  if (invite?.status !== status || (status === 'pending' && invite.expiresAt <= now)) return null;
+  if (!invite || !shouldAnnounceInvite(invite, type, now)) return null;
 
   const templates = TEMPLATES[recipient.language];
   const name = invite.partnerName === null ? templates.deletedPartnerName : getFirstName(invite.partnerName);
-  return { ...templates[type](name, formatSchedule(invite, recipient)), path: getPath(inviteId) };
+  const listPath = `/invites?tab=${invite.isOutgoing ? 'outgoing' : 'incoming'}`;
+  const path = invite.wasAccepted ? `/chat/${inviteId}` : listPath;
+  return { ...templates[type](name, formatSchedule(invite, recipient)), path };
 }
 
 async function composeEventNotification(

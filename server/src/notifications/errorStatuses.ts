@@ -1,3 +1,4 @@
 export const notificationErrorStatuses = {
-  push_unavailable: 503,
+  // Not 503: it lasts as long as the deployment, so a client must not retry it.
+  push_unavailable: 409,
 } as const;

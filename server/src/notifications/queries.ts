@@ -1,5 +1,6 @@
 import { IS_UNREAD_SQL } from '../chat/previewQueries.ts';
 import type { Database } from '../db/pool.ts';
+import { buildPartnerIdSql } from '../invites/status.ts';
 import type { Language } from '../profiles/attributes.ts';
 
 export interface Recipient {
@@ -16,11 +17,15 @@ export interface Schedule {
   clubTimeZone: string;
 }
 
-interface InviteDetails extends Schedule {
+export interface InviteDetails extends Schedule {
   /** Null when the other user has deleted their account. */
   partnerName: string | null;
   status: string;
   expiresAt: Date;
+  wasAccepted: boolean;
+  isOutgoing: boolean;
+  /** The sender's invites to the same user in the 24 hours up to this one, itself included. */
+  recentInviteCount: number;
 }
 
 interface EventDetails extends Schedule {
@@ -51,10 +56,15 @@ export async function findInviteDetails(
 ): Promise<InviteDetails | undefined> {
   const { rows } = await db.query<InviteDetails>(
     `SELECT slot_start AS "startsAt", clubs.name AS "clubName", clubs.time_zone AS "clubTimeZone",
-       partner.display_name AS "partnerName", status, expires_at AS "expiresAt"
+       partner.display_name AS "partnerName", status, expires_at AS "expiresAt", from_id = $1 AS "isOutgoing",
+       EXISTS (SELECT FROM chats WHERE invite_id = invites.id) AS "wasAccepted",
+       (SELECT count(*)::int FROM invites recent
+        WHERE recent.from_id = invites.from_id AND recent.to_id = invites.to_id
+          AND recent.created_at BETWEEN invites.created_at - interval '24 hours' AND invites.created_at
+       ) AS "recentInviteCount"
      FROM invites
      JOIN clubs ON clubs.id = club_id
-     JOIN users AS partner ON partner.id = CASE $1::uuid WHEN from_id THEN to_id WHEN to_id THEN from_id END
+     JOIN users AS partner ON partner.id = ${buildPartnerIdSql('$1')}
      WHERE invites.id = $2`,
     [userId, inviteId],
   );
@@ -71,7 +81,7 @@ export async function findEventDetails(db: Database, eventId: string): Promise<E
   return rows[0];
 }
 
-/** Returns undefined when the user has read the message or blocked its sender, or the sender is deleted. */
+/** Returns undefined when the user has read the message or blocked its sender, or the sender is suspended or deleted. */
 export async function findUnreadMessageDetails(
   db: Database,
   userId: string,
@@ -82,7 +92,7 @@ export async function findUnreadMessageDetails(
     `SELECT invite_id AS "inviteId", sender.display_name AS "senderName", text
      FROM messages
      JOIN chats ON chats.id = chat_id
-     JOIN users AS sender ON sender.id = sender_id AND sender.deleted_at IS NULL
+     JOIN users AS sender ON sender.id = sender_id AND sender.deleted_at IS NULL AND sender.suspended_at IS NULL
      WHERE chat_id = $2 AND sequence = $3 AND ${IS_UNREAD_SQL}`,
     [userId, chatId, sequence],
   );

@@ -12,7 +12,7 @@ export type Notification = { userId: string } & (
  * The one-row query behind `enqueueNotifications`. Its argument is an SQL expression for a json array.
  * The daily lists get the later priority, so that they never delay an invite or a message.
  */
-export function getEnqueueNotificationsSql(notificationsSql: string): string {
+export function buildEnqueueNotificationsSql(notificationsSql: string): string {
   // A job_spec is (identifier, payload, queue_name, run_at, max_attempts, job_key, priority, flags).
   return `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
             SELECT ('send_notification', payload, NULL, NULL, NULL, NULL,
@@ -23,5 +23,5 @@ export function getEnqueueNotificationsSql(notificationsSql: string): string {
 
 /** Queues push and email delivery. Pass the transaction of the write that causes the notifications. */
 export async function enqueueNotifications(db: Database, notifications: Notification[]): Promise<void> {
-  if (notifications.length > 0) await db.query(getEnqueueNotificationsSql('$1'), [JSON.stringify(notifications)]);
+  if (notifications.length > 0) await db.query(buildEnqueueNotificationsSql('$1'), [JSON.stringify(notifications)]);
 }

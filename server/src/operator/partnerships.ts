@@ -2,12 +2,12 @@ import type { Pool } from 'pg';
 import { type Database, runTransaction } from '../db/pool.ts';
 import { publishEvent } from '../realtime/events.ts';
 import type { OutputRecord } from './output.ts';
-import { getUserDescriptionExpression } from './users.ts';
+import { buildUserDescriptionSql } from './users.ts';
 
 export async function getClubRequests(db: Database, includesDecided: boolean): Promise<OutputRecord[]> {
   const { rows } = await db.query<OutputRecord>(
     `SELECT club_requests.id AS request, club_requests.created_at AS created, status,
-       ${getUserDescriptionExpression('users')} AS user, club_name AS club, city, message
+       ${buildUserDescriptionSql('users')} AS user, club_name AS club, city, message
      FROM club_requests JOIN users ON users.id = user_id
      WHERE $1 OR status = 'new' ORDER BY club_requests.created_at, club_requests.id`,
     [includesDecided],
@@ -17,10 +17,17 @@ export async function getClubRequests(db: Database, includesDecided: boolean): P
 
 export async function getAdmins(db: Database): Promise<OutputRecord[]> {
   const { rows } = await db.query<OutputRecord>(
-    `SELECT concat_ws(' ', clubs.id, name) AS club, ${getUserDescriptionExpression('users')} AS admin
+    `SELECT concat_ws(' ', clubs.id, name) AS club, ${buildUserDescriptionSql('users')} AS admin
      FROM users JOIN clubs ON clubs.id = admin_club_id ORDER BY name, users.id`,
   );
   return rows;
+}
+
+/** A user is locked before their other rows, so that an approval cannot deadlock with an account deletion. */
+async function lockRequester(db: Database, requestId: string): Promise<void> {
+  await db.query('SELECT FROM users WHERE id = (SELECT user_id FROM club_requests WHERE id = $1) FOR NO KEY UPDATE', [
+    requestId,
+  ]);
 }
 
 /** Returns the requester's id. */
@@ -47,6 +54,7 @@ async function updatePartnerStatus(db: Database, clubId: string, isPartner: bool
 /** Makes the club a partner and the requester its admin. Returns the club's name. */
 export function approveClubRequest(pool: Pool, requestId: string, clubId: string): Promise<string> {
   return runTransaction(pool, async (client) => {
+    await lockRequester(client, requestId);
     const userId = await decideRequest(client, requestId, 'approved');
     const clubName = await updatePartnerStatus(client, clubId, true);
     await client.query('UPDATE users SET admin_club_id = $2 WHERE id = $1', [userId, clubId]);

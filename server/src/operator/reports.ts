@@ -1,12 +1,12 @@
 import type { Database } from '../db/pool.ts';
 import type { OutputRecord } from './output.ts';
-import { getUserDescriptionExpression } from './users.ts';
+import { buildUserDescriptionSql } from './users.ts';
 
 /** Oldest first. `evidence` has one line per chat message. */
 export async function getReports(db: Database, includesResolved: boolean): Promise<OutputRecord[]> {
   const { rows } = await db.query<OutputRecord>(
     `SELECT reports.id AS report, reports.created_at AS created, reason,
-       ${getUserDescriptionExpression('reported')} AS reported, ${getUserDescriptionExpression('reporter')} AS reporter,
+       ${buildUserDescriptionSql('reported')} AS reported, ${buildUserDescriptionSql('reporter')} AS reporter,
        note,
        ARRAY(
          SELECT format('%s %s: %s', message ->> 'createdAt',

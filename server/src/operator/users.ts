@@ -6,7 +6,7 @@ import { idSchema } from '../http/schemas.ts';
 import { cancelOpenInvites } from '../invites/cancellation.ts';
 
 /** SQL for "<id> <name> <email>" of the `users` row with this alias. */
-export function getUserDescriptionExpression(alias: string): string {
+export function buildUserDescriptionSql(alias: string): string {
   return `concat_ws(' ', ${alias}.id, ${alias}.display_name, '<' || ${alias}.email || '>',
     CASE WHEN ${alias}.deleted_at IS NOT NULL THEN '(deleted)' WHEN ${alias}.suspended_at IS NOT NULL THEN '(suspended)' END)`;
 }

@@ -1,11 +1,13 @@
 import type { Pool } from 'pg';
 import type { Database } from '../db/pool.ts';
+import { DAY_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { getUser, requireProfile } from '../profiles/queries.ts';
+import { runUserTransaction } from '../profiles/userLocks.ts';
 import type { ClubRequest, ClubRequestInput } from './schemas.ts';
 
-const REQUESTS_PER_USER: RateLimit = { name: 'club_requests_per_user', maxCount: 10, windowSeconds: 24 * 3600 };
+const REQUESTS_PER_USER: RateLimit = { name: 'club_requests_per_user', maxCount: 10, windowMs: DAY_MS };
 const REQUEST_COLUMNS = 'id, club_name AS "clubName", city, message, status, created_at AS "createdAt"';
 
 export async function findLatestClubRequest(db: Database, userId: string): Promise<ClubRequest | null> {
@@ -42,5 +44,5 @@ export async function submitClubRequest(
   const { adminClubId } = await getUser(pool, userId);
   if (adminClubId) throw new ApiError('already_club_admin', `the user already administers club ${adminClubId}`);
   await consumeRateLimit(pool, REQUESTS_PER_USER, userId);
-  return insertClubRequest(pool, userId, input, now);
+  return runUserTransaction(pool, userId, (client) => insertClubRequest(client, userId, input, now));
 }

@@ -1,6 +1,7 @@
 import { CLUB_COLUMNS } from '../clubs/queries.ts';
 import type { Club } from '../clubs/schemas.ts';
 import { type Database, getOnlyRow } from '../db/pool.ts';
+import { splitPage } from '../http/paging.ts';
 import { type ClubPlayerRow, convertToClubPlayer } from './clubPlayer.ts';
 import type { Member, MemberPage, MemberQuery, Membership, PortalOverview } from './schemas.ts';
 
@@ -31,8 +32,8 @@ export async function getMemberPage(db: Database, clubId: string, { q, cursor }:
      ORDER BY search_name, users.id LIMIT ${PAGE_SIZE + 1}`,
     [clubId, q, cursor],
   );
-  const members = rows.slice(0, PAGE_SIZE).map(convertToMember);
-  return { members, nextCursor: rows.length > PAGE_SIZE ? (members.at(-1)?.id ?? null) : null };
+  const { pageRows, nextCursor } = splitPage(rows, PAGE_SIZE, ({ id }) => [id]);
+  return { members: pageRows.map(convertToMember), nextCursor };
 }
 
 export async function getMember(db: Database, clubId: string, userId: string): Promise<Member> {

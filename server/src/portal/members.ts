@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import { runTransaction } from '../db/pool.ts';
+import { MINUTE_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../http/rateLimit.ts';
 import { publishEvent } from '../realtime/events.ts';
@@ -7,7 +8,7 @@ import { deleteMembership, getMember, insertMembership, updateGrant } from './me
 import { consumeMembershipCode } from './membershipCodes.ts';
 import type { Member } from './schemas.ts';
 
-const FAILED_CODES_PER_CLUB: RateLimit = { name: 'failed_membership_codes', maxCount: 20, windowSeconds: 15 * 60 };
+const FAILED_CODES_PER_CLUB: RateLimit = { name: 'failed_membership_codes', maxCount: 20, windowMs: 15 * MINUTE_MS };
 
 function createNotMemberError(clubId: string, userId: string): ApiError {
   return new ApiError('not_found', `user ${userId} is not a member of club ${clubId}`);

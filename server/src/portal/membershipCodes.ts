@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { Database } from '../db/pool.ts';
+import { DAY_MS } from '../durations.ts';
 import { ApiError } from '../http/errors.ts';
 import { requireProfile } from '../profiles/queries.ts';
 import type { MembershipCode } from './schemas.ts';
@@ -7,7 +8,7 @@ import type { MembershipCode } from './schemas.ts';
 // Crockford's base 32, which omits I, L and O because they are mistaken for 1 and 0.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const CODE_LENGTH = 8;
-const CODE_LIFETIME_MS = 24 * 3_600_000;
+const CODE_LIFETIME_MS = DAY_MS;
 
 function generateCode(): string {
   return Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
@@ -47,11 +48,14 @@ export async function findActiveMembershipCode(
   return rows[0] ?? null;
 }
 
-/** Deletes the code and returns its owner's id. Exactly one of several concurrent calls succeeds. */
+/** Locks the code's owner, deletes the code and returns the owner's id. Exactly one of several concurrent calls succeeds. */
 export async function consumeMembershipCode(db: Database, typedCode: string, now: Date): Promise<string> {
   const { rows } = await db.query<{ userId: string }>(
-    `DELETE FROM membership_codes USING users
-     WHERE code = $1 AND expires_at > $2 AND users.id = user_id AND suspended_at IS NULL
+    `WITH owner AS (
+       SELECT id FROM membership_codes JOIN users ON id = user_id
+       WHERE code = $1 AND suspended_at IS NULL FOR NO KEY UPDATE OF users
+     )
+     DELETE FROM membership_codes USING owner WHERE user_id = owner.id AND code = $1 AND expires_at > $2
      RETURNING user_id AS "userId"`,
     [normalizeCode(typedCode), now],
   );

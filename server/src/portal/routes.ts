@@ -1,6 +1,7 @@
 import { getCourts } from '../clubs/queries.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { idParamsSchema } from '../http/schemas.ts';
+import { runUserTransaction } from '../profiles/userLocks.ts';
 import { requireAdminClubId } from './admins.ts';
 import { findLatestClubRequest, submitClubRequest } from './clubRequests.ts';
 import { replaceCourts } from './courts.ts';
@@ -62,7 +63,8 @@ const playerRoutes: Route[] = [
     path: '/me/membership-code',
     summary: 'Create a membership code that works once, for 24 hours',
     response: membershipCodeSchema,
-    handle: ({ pool, userId, now }) => createMembershipCode(pool, userId, now),
+    handle: ({ pool, userId, now }) =>
+      runUserTransaction(pool, userId, (client) => createMembershipCode(client, userId, now)),
   }),
 ];
 

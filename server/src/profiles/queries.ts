@@ -40,13 +40,12 @@ export async function requireProfile(db: Database, userId: string): Promise<Prof
   return profile;
 }
 
-/** Also locks the user's row, so that a concurrent account deletion cannot be overwritten. */
 export async function updateNameAndTimeZone(db: Database, userId: string, input: ProfileInput): Promise<void> {
-  const { rowCount } = await db.query(
-    'UPDATE users SET display_name = $2, time_zone = $3 WHERE id = $1 AND deleted_at IS NULL',
-    [userId, input.displayName, input.timeZone],
-  );
-  if (rowCount === 0) throw new ApiError('unauthorized', 'the account was deleted');
+  await db.query('UPDATE users SET display_name = $2, time_zone = $3 WHERE id = $1', [
+    userId,
+    input.displayName,
+    input.timeZone,
+  ]);
 }
 
 /** Writes every field but the home position. `input.level` is used on insert only. */
@@ -95,7 +94,7 @@ export async function updateSettings(db: Database, userId: string, settings: Set
   await db.query(
     `UPDATE users SET time_zone = coalesce($2, time_zone), language = coalesce($3, language),
        notifications_enabled = coalesce($4, notifications_enabled)
-     WHERE id = $1`,
+     WHERE id = $1 AND deleted_at IS NULL`,
     [userId, settings.timeZone, settings.language, settings.notificationsEnabled],
   );
 }

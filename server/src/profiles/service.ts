@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import type { Pool } from 'pg';
 import { getClubs } from '../clubs/queries.ts';
-import { type Database, runTransaction } from '../db/pool.ts';
+import type { Database } from '../db/pool.ts';
 import { createInvalidFieldError } from '../http/errors.ts';
 import { cancelWomenOnlyConflicts } from '../invites/cancellation.ts';
 import { regenerateSuggestions } from '../matching/suggestionLists.ts';
@@ -16,6 +16,7 @@ import {
   upsertProfile,
 } from './queries.ts';
 import type { HomePosition, Pause, ProfileInput } from './schemas.ts';
+import { runUserTransaction } from './userLocks.ts';
 
 const MAX_PAUSE_DAY_COUNT = 366;
 
@@ -39,7 +40,7 @@ function mergeHomePosition(input: ProfileInput, stored?: ProfileRow): HomePositi
 }
 
 export async function saveProfile(pool: Pool, userId: string, input: ProfileInput, now: Date): Promise<void> {
-  await runTransaction(pool, async (client) => {
+  await runUserTransaction(pool, userId, async (client) => {
     await updateNameAndTimeZone(client, userId, input);
     const clubIds = await validateClubIds(client, input.clubIds);
     const stored = await findProfile(client, userId);

@@ -12,12 +12,12 @@ export type RealtimeEvent =
   | { type: 'session.revoked'; sessionId: string };
 
 /** The one-row query behind `publishEvent`. Its arguments are SQL expressions of type uuid[] and json. */
-export function getPublishEventSql(userIdsSql: string, eventSql: string): string {
+export function buildPublishEventSql(userIdsSql: string, eventSql: string): string {
   return `SELECT count(pg_notify('${EVENT_CHANNEL}', json_build_object('userId', user_id, 'event', ${eventSql})::text))
           FROM unnest(${userIdsSql}) AS user_id`;
 }
 
 /** Sends `event` to the sockets of `userIds` on every API instance, when the transaction of `db` commits. */
 export async function publishEvent(db: Database, userIds: string[], event: RealtimeEvent): Promise<void> {
-  await db.query(getPublishEventSql('$1::uuid[]', '$2::json'), [userIds, event]);
+  await db.query(buildPublishEventSql('$1::uuid[]', '$2::json'), [userIds, event]);
 }

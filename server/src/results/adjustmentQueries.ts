@@ -60,18 +60,13 @@ export async function getAdjustments(db: Database, userId: string): Promise<Adju
   return rows;
 }
 
-/** Stores `levelRatings[i]` on `adjustmentIds[i]`, and the last one on the profile. */
-export async function updateLevelRatings(
-  db: Database,
-  userId: string,
-  adjustmentIds: string[],
-  levelRatings: number[],
-): Promise<void> {
+export async function updateAdjustedRatings(db: Database, adjustments: Adjustment[]): Promise<void> {
   await db.query(
-    `UPDATE level_adjustments SET level_rating_after = replayed.level_rating
-     FROM unnest($2::bigint[], $3::int[]) AS replayed (id, level_rating)
-     WHERE user_id = $1 AND level_adjustments.id = replayed.id AND level_rating_after <> replayed.level_rating`,
-    [userId, adjustmentIds, levelRatings],
+    `UPDATE level_adjustments SET level_rating_after = ($2::int[])[array_position($1::bigint[], id)] WHERE id = ANY($1)`,
+    [adjustments.map(({ id }) => id), adjustments.map(({ levelRatingAfter }) => levelRatingAfter)],
   );
-  await db.query('UPDATE profiles SET level_rating = $2 WHERE user_id = $1', [userId, levelRatings.at(-1)]);
+}
+
+export async function updateLevelRating(db: Database, userId: string, levelRating: number): Promise<void> {
+  await db.query('UPDATE profiles SET level_rating = $2 WHERE user_id = $1', [userId, levelRating]);
 }

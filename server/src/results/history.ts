@@ -1,4 +1,5 @@
 import type { Database } from '../db/pool.ts';
+import { splitPage } from '../http/paging.ts';
 import { LEVEL_RATING_BEFORE_SQL } from './adjustmentQueries.ts';
 import { buildLevelTransition, buildMatch } from './matches.ts';
 import { findMatchRows, type MatchRow } from './matchQueries.ts';
@@ -41,12 +42,8 @@ export async function getHistoryPage(
   now: Date,
 ): Promise<HistoryPage> {
   const rows = await findAdjustmentRows(db, userId, cursor);
-  const adjustments = rows.slice(0, PAGE_SIZE);
+  const { pageRows: adjustments, nextCursor } = splitPage(rows, PAGE_SIZE, ({ id }) => [id]);
   const inviteIds = adjustments.flatMap(({ inviteId }) => inviteId ?? []);
   const matchRows = await findMatchRows(db, userId, inviteIds);
-  const lastAdjustment = rows.length > PAGE_SIZE ? adjustments.at(-1) : undefined;
-  return {
-    entries: adjustments.map((adjustment) => buildEntry(adjustment, matchRows, now)),
-    nextCursor: lastAdjustment?.id ?? null,
-  };
+  return { entries: adjustments.map((adjustment) => buildEntry(adjustment, matchRows, now)), nextCursor };
 }

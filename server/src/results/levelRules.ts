@@ -30,11 +30,11 @@ function applyAdjustment(levelRating: number, adjustment: Adjustment): number {
   return Math.min(Math.max(unclampedRating, 0), MAX_LEVEL_RATING);
 }
 
-/** Returns the levelRating after each of `adjustments`, clamped at each step. */
-export function replayAdjustments(initialLevelRating: number, adjustments: Adjustment[]): number[] {
+/** Returns `adjustments` with each `levelRatingAfter` recomputed, clamped at each step. */
+export function replayAdjustments(initialLevelRating: number, adjustments: Adjustment[]): Adjustment[] {
   let levelRating = initialLevelRating;
   return adjustments.map((adjustment) => {
     levelRating = applyAdjustment(levelRating, adjustment);
-    return levelRating;
+    return { ...adjustment, levelRatingAfter: levelRating };
   });
 }

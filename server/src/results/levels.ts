@@ -1,14 +1,15 @@
 import type { Pool } from 'pg';
-import { type Database, runTransaction } from '../db/pool.ts';
-import { lockUsers } from '../invites/locks.ts';
+import type { Database } from '../db/pool.ts';
 import { regenerateSuggestions } from '../matching/suggestionLists.ts';
 import { getBandMidpoint, getLevel, type Level } from '../profiles/attributes.ts';
 import { requireProfile } from '../profiles/queries.ts';
+import { runUserTransaction } from '../profiles/userLocks.ts';
 import {
   getAdjustments,
-  insertManualAdjustment,
   getInitialLevelRating,
-  updateLevelRatings,
+  insertManualAdjustment,
+  updateAdjustedRatings,
+  updateLevelRating,
 } from './adjustmentQueries.ts';
 import { replayAdjustments } from './levelRules.ts';
 
@@ -16,14 +17,17 @@ import { replayAdjustments } from './levelRules.ts';
 export async function replayLevel(db: Database, userId: string): Promise<void> {
   const initialLevelRating = await getInitialLevelRating(db, userId);
   const adjustments = await getAdjustments(db, userId);
-  const adjustmentIds = adjustments.map(({ id }) => id);
-  await updateLevelRatings(db, userId, adjustmentIds, replayAdjustments(initialLevelRating, adjustments));
+  const replayed = replayAdjustments(initialLevelRating, adjustments);
+  const changed = replayed.filter(
+    ({ levelRatingAfter }, index) => levelRatingAfter !== adjustments[index]?.levelRatingAfter,
+  );
+  await updateAdjustedRatings(db, changed);
+  await updateLevelRating(db, userId, replayed.at(-1)?.levelRatingAfter ?? initialLevelRating);
 }
 
 /** Moves the user to the midpoint of `level`. Choosing the current level keeps the earned levelRating. */
 export async function changeLevel(pool: Pool, userId: string, level: Level, now: Date): Promise<void> {
-  await runTransaction(pool, async (client) => {
-    await lockUsers(client, [userId]);
+  await runUserTransaction(pool, userId, async (client) => {
     const { levelRating } = await requireProfile(client, userId);
     if (getLevel(levelRating) === level) return;
     await insertManualAdjustment(client, userId, getBandMidpoint(level), now);

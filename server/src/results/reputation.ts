@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type Database, getOnlyRow } from '../db/pool.ts';
-import { buildRatingVisibleSql, getClosedSlotCutoff, RATING_TAGS, type RatingTag } from './ratingRules.ts';
+import { buildIsRatingVisibleSql, getClosedSlotCutoff, RATING_TAGS, type RatingTag } from './ratingRules.ts';
 
 const MIN_RATING_COUNT = 3;
 
@@ -33,7 +33,7 @@ interface ReputationRow {
 export async function getReputation(db: Database, userId: string, now: Date): Promise<Reputation> {
   const result = await db.query<ReputationRow>(
     `WITH received AS (
-       SELECT stars, tags FROM ratings WHERE ratee_id = $1 AND ${buildRatingVisibleSql('ratings', '$2')}
+       SELECT stars, tags FROM ratings WHERE ratee_id = $1 AND ${buildIsRatingVisibleSql('ratings', '$2')}
      ), tag_counts AS (
        SELECT tag, count(*) FROM received, unnest(tags) AS tag GROUP BY tag
      )

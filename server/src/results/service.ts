@@ -18,7 +18,7 @@ export interface Submission extends ResultInput {
   raterId: string;
 }
 
-function assertMatchOpen(match: MatchRow, now: Date): void {
+function requireOpenMatch(match: MatchRow, now: Date): void {
   switch (getMatchState(match, now)) {
     case 'not_confirmed':
       throw new ApiError('match_not_confirmed', `invite ${match.inviteId} is neither accepted nor completed`);
@@ -67,7 +67,7 @@ export async function submitResult(db: Database, submission: Submission, now: Da
   await lockInvite(db, inviteId, raterId, now);
   const match = await requireMatchRow(db, raterId, inviteId);
   if (match.givenRequestId === submission.requestId) return;
-  assertMatchOpen(match, now);
+  requireOpenMatch(match, now);
 
   const outcome = match.result?.outcome ?? (await saveFirstResult(db, submission, now));
   await insertRating(db, { ...submission, rateeId: match.partnerId }, now);

@@ -1,5 +1,5 @@
 import type { Database } from '../db/pool.ts';
-import { getPairCondition } from '../invites/status.ts';
+import { buildIsPairSql } from '../invites/status.ts';
 import type { BlockListQuery, NewReport } from './schemas.ts';
 
 const EVIDENCE_MESSAGE_COUNT = 50;
@@ -10,14 +10,11 @@ interface BlockRow {
   blockedAt: Date;
 }
 
-/** Tells whether an invite or a block by `userId` already links the pair. */
-export async function hasPriorContact(db: Database, userId: string, otherId: string): Promise<boolean> {
-  const { rowCount } = await db.query(
-    `SELECT FROM invites WHERE ${getPairCondition('$1', '$2')}
-     UNION ALL SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2
-     LIMIT 1`,
-    [userId, otherId],
-  );
+export async function hasBlocked(db: Database, blockerId: string, blockedId: string): Promise<boolean> {
+  const { rowCount } = await db.query('SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+    blockerId,
+    blockedId,
+  ]);
   return rowCount === 1;
 }
 
@@ -59,7 +56,7 @@ export async function insertReport(db: Database, reporterId: string, report: New
      FROM (
        SELECT message.* FROM invites JOIN chats ON chats.invite_id = invites.id,
          LATERAL (SELECT * FROM messages WHERE chat_id = chats.id ORDER BY sequence DESC LIMIT $6) message
-       WHERE ${getPairCondition('$1', '$2')}
+       WHERE ${buildIsPairSql('$1', '$2')}
        ORDER BY message.created_at DESC, sequence DESC LIMIT $6
      ) recent_messages`,
     [reporterId, report.reportedId, report.reason, report.note, now, EVIDENCE_MESSAGE_COUNT],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createCursorSchema } from '../http/paging.ts';
 import { createTextSchema, idSchema, instantInputSchema, instantSchema } from '../http/schemas.ts';
 
 const REPORT_REASONS = ['harassment', 'no_show', 'fake_profile', 'spam', 'other'] as const;
@@ -12,13 +13,8 @@ export const newReportSchema = z
   })
   .meta({ id: 'NewReport' });
 
-const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([instantInputSchema, idSchema]));
-
 export const blockListQuerySchema = z.object({
-  cursor: cursorSchema.optional().describe('The `nextCursor` of the previous page'),
+  cursor: createCursorSchema(z.tuple([instantInputSchema, idSchema])),
 });
 
 const blockedPlayerSchema = z

@@ -1,18 +1,22 @@
 import type { Pool } from 'pg';
 import { type Database, runTransaction } from '../db/pool.ts';
+import { DAY_MS } from '../durations.ts';
+import { splitPage } from '../http/paging.ts';
 import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { cancelOpenInvites } from '../invites/cancellation.ts';
 import { requireVisiblePartner } from '../invites/eligibility.ts';
+import { hasInviteBetween } from '../invites/queries.ts';
 import { getFirstName } from '../profiles/attributes.ts';
-import { hasPriorContact, insertBlock, insertReport, listBlockRows } from './queries.ts';
+import { hasBlocked, insertBlock, insertReport, listBlockRows } from './queries.ts';
 import type { BlockedPlayerPage, BlockListQuery, NewReport } from './schemas.ts';
 
 const PAGE_SIZE = 30;
-const REPORT_RATE_LIMIT: RateLimit = { name: 'reports', maxCount: 20, windowSeconds: 24 * 60 * 60 };
+const REPORTS_PER_USER: RateLimit = { name: 'reports', maxCount: 20, windowMs: DAY_MS };
 
 /** The blocked list shows a name, so a hidden user can be blocked or reported only by someone who knows them. */
 async function requireKnownUser(db: Database, userId: string, otherId: string, now: Date): Promise<void> {
-  if (!(await hasPriorContact(db, userId, otherId))) await requireVisiblePartner(db, userId, otherId, now);
+  const isKnown = (await hasInviteBetween(db, userId, otherId)) || (await hasBlocked(db, userId, otherId));
+  if (!isKnown) await requireVisiblePartner(db, userId, otherId, now);
 }
 
 export async function blockUser(pool: Pool, userId: string, blockedId: string, now: Date): Promise<void> {
@@ -29,19 +33,13 @@ export async function listBlockedPlayers(
   query: BlockListQuery,
 ): Promise<BlockedPlayerPage> {
   const rows = await listBlockRows(db, userId, { ...query, limit: PAGE_SIZE + 1 });
-  const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    players: rows.slice(0, PAGE_SIZE).map(({ id, displayName, blockedAt }) => ({
-      id,
-      firstName: getFirstName(displayName),
-      blockedAt,
-    })),
-    nextCursor: lastRow ? `${lastRow.blockedAt.toISOString()}_${lastRow.id}` : null,
-  };
+  const { pageRows, nextCursor } = splitPage(rows, PAGE_SIZE, ({ blockedAt, id }) => [blockedAt.toISOString(), id]);
+  const players = pageRows.map(({ displayName, ...block }) => ({ ...block, firstName: getFirstName(displayName) }));
+  return { players, nextCursor };
 }
 
 export async function reportUser(pool: Pool, userId: string, report: NewReport, now: Date): Promise<void> {
   await requireKnownUser(pool, userId, report.reportedId, now);
-  await consumeRateLimit(pool, REPORT_RATE_LIMIT, userId);
+  await consumeRateLimit(pool, REPORTS_PER_USER, userId);
   await insertReport(pool, userId, report, now);
 }

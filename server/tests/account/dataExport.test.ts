@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer.ts';
-import { createActiveAccount, WON_RESULT } from './scenario.ts';
+import { createActiveAccount, WON_RESULT } from './support.ts';
 
 const server = await startTestServer();
 let account: Awaited<ReturnType<typeof createActiveAccount>>;

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createUserWithoutProfile } from '../support/factories.ts';
 import { getTableNames } from '../support/testDatabase.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createActiveAccount } from './scenario.ts';
+import { createActiveAccount } from './support.ts';
 
 const server = await startTestServer();
 let account: Awaited<ReturnType<typeof createActiveAccount>>;

@@ -27,6 +27,12 @@ describe('POST /auth/apple', () => {
     expect(await signInAndGetUserId()).toBe(userId);
   });
 
+  it('creates one account for concurrent first sign-ins', async () => {
+    const userIds = await Promise.all(Array.from({ length: 5 }, () => signInAndGetUserId()));
+
+    expect(new Set(userIds).size).toBe(1);
+  });
+
   it.each([true, 'true'])('links to the account of an email with email_verified %j', async (emailVerified) => {
     const user = await createUserWithoutProfile(server, 'ana@example.com');
 

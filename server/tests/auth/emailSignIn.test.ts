@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { createUserWithoutProfile } from '../support/factories.ts';
+import { countRows } from '../support/testDatabase.ts';
 import { createApiClient, startTestServer } from '../support/testServer.ts';
 
 vi.mock('node:crypto', async (importOriginal) => {
@@ -124,6 +125,12 @@ describe('POST /auth/email/verify', () => {
     const { body } = await verifyCode(getWrongCode(await receiveCode()));
 
     expect(body.code).toBe('code_invalid');
+  });
+
+  it('creates no account for a wrong code', async () => {
+    await verifyCode(getWrongCode(await receiveCode()));
+
+    expect(await countRows(server, 'users')).toBe(0);
   });
 
   it('refuses a code sent to another address', async () => {

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getChatPreviews, getUnreadMessageCount } from '../../src/chat/previewQueries.ts';
-import { createTestUser } from '../support/factories.ts';
+import { createTestBlock, createTestUser } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestChat, insertTestBlock, insertTestMessages } from './chatFixtures.ts';
+import { createTestChat, insertTestMessages } from './support.ts';
 
 const server = await startTestServer();
 
@@ -37,7 +37,7 @@ describe('GET /invites/:id/chat', () => {
     ['diego', 'closed'],
   ])('gives %s the reason %s after Ana blocks Diego', async (viewer, reason) => {
     const chat = await createTestChat(server, 'completed');
-    await insertTestBlock(server, chat.ana.id, chat.diego.id);
+    await createTestBlock(server, chat.ana, chat.diego);
 
     const { body } = await chat[viewer].api.get(`/invites/${chat.inviteId}/chat`);
 
@@ -124,7 +124,7 @@ describe('unread messages', () => {
     const { ana, diego, chatId } = await createTestChat(server);
     await insertTestMessages(server, chatId, diego.id, 2);
 
-    await insertTestBlock(server, ana.id, diego.id);
+    await createTestBlock(server, ana, diego);
 
     expect(await getUnreadMessageCount(server.pool, ana.id)).toBe(0);
   });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTestUser } from '../support/factories.ts';
+import { createTestBlock, createTestUser } from '../support/factories.ts';
 import { startApiInstance, startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';
-import { createTestChat, insertTestBlock } from './chatFixtures.ts';
+import { createTestChat } from './support.ts';
 
 const server = await startTestServer();
 
@@ -70,7 +70,7 @@ describe('chat.send', () => {
     const socket = await connectSocket(server, ana);
     const requestId = socket.sendMessage(chatId, 'Hola');
     await socket.waitForMessages();
-    await insertTestBlock(server, diego.id, ana.id);
+    await createTestBlock(server, diego, ana);
 
     socket.sendMessage(chatId, 'Hola', requestId);
 
@@ -150,8 +150,8 @@ describe('a refused chat.send', () => {
 
   it.each([
     ['the match is cancelled', () => server.pool.query(`UPDATE invites SET status = 'cancelled'`)],
-    ['the sender blocked the partner', (ana, diego) => insertTestBlock(server, ana.id, diego.id)],
-    ['the partner blocked the sender', (ana, diego) => insertTestBlock(server, diego.id, ana.id)],
+    ['the sender blocked the partner', (ana, diego) => createTestBlock(server, ana, diego)],
+    ['the partner blocked the sender', (ana, diego) => createTestBlock(server, diego, ana)],
     [
       'the partner is deleted',
       (_ana, diego) => server.pool.query('UPDATE users SET deleted_at = created_at WHERE id = $1', [diego.id]),

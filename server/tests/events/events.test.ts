@@ -108,6 +108,16 @@ describe('editing an event', () => {
     expect(await getQueuedNotifications()).toEqual([]);
   });
 
+  it('refuses the 21st save of one event in an hour', async () => {
+    const admin = await createTestAdmin(server);
+    const path = `/portal/events/${await createTestEvent(admin)}`;
+    for (let index = 0; index < 19; index += 1) await admin.api.put(path).send(DEFAULT_EVENT).expect(200);
+
+    const { body } = await admin.api.put(path).send(DEFAULT_EVENT);
+
+    expect(body.code).toBe('rate_limited');
+  });
+
   it('refuses a cancelled event', async () => {
     const { admin, eventId } = await createEventWithSignup();
     await cancelEvent(admin, eventId);

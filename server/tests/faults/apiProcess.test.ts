@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestInvite, createTestUser } from '../support/factories.ts';
+import { holdLocks } from '../support/testLocks.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';
-import { holdLocks, startApiProcess, synchronizeClock, terminateProcessConnections } from './processes.ts';
+import { startApiProcess, synchronizeClock, terminateProcessConnections } from './support.ts';
 
 const server = await startTestServer();
 const BURST_SIZE = 30;

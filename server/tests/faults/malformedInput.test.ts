@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createActiveAccount } from '../account/scenario.ts';
-import { OPERATIONS } from '../http/openApiDocument.ts';
+import { createActiveAccount } from '../account/support.ts';
+import { OPERATIONS } from '../http/support.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';
-import { createFuzzedValue } from './malformedInput.ts';
+import { createFuzzedValue } from './arbitraries.ts';
 
 const server = await startTestServer();
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 100, endOnFailure: true };

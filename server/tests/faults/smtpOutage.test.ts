@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { startSmtpInbox } from '../../dev/smtpInbox.ts';
 import { createTestUser } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { startApiProcess, startWorkerProcess, synchronizeClock } from './processes.ts';
+import { startApiProcess, startWorkerProcess, synchronizeClock } from './support.ts';
 
 const server = await startTestServer();
 let smtpPort: number;
@@ -42,7 +42,7 @@ describe('the SMTP server is down', () => {
 
   it('delays the invite’s email until it is back', async () => {
     await sendInvite();
-    startWorkerProcess(server, smtpPort);
+    await startWorkerProcess(server, smtpPort);
     await expect.poll(countFailedJobs).toBe(1);
 
     const inbox = await startSmtpInbox(smtpPort);

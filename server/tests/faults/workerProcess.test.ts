@@ -1,8 +1,9 @@
 import moment from 'moment-timezone';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestClub, createTestUser } from '../support/factories.ts';
+import { holdLocks } from '../support/testLocks.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { holdLocks, startWorkerProcess, synchronizeClock, terminateProcessConnections } from './processes.ts';
+import { startWorkerProcess, synchronizeClock, terminateProcessConnections } from './support.ts';
 
 const server = await startTestServer();
 const USERS_PER_CITY = 12;
@@ -30,22 +31,27 @@ function blockListOfLastUser() {
   return holdLocks(server, "INSERT INTO suggestion_lists VALUES ($1, '2000-01-01', '{}')", [lastUserId]);
 }
 
+async function startWorkerAndWaitForRun() {
+  const worker = await startWorkerProcess(server);
+  await worker.waitForLog('daily run finished');
+}
+
 describe('the daily run in worker processes', () => {
   it('gives each user one complete list after a worker is killed mid-run', async () => {
     const locks = await blockListOfLastUser();
-    const worker = startWorkerProcess(server);
+    const worker = await startWorkerProcess(server);
     await locks.waitForBlockedConnections();
     await worker.kill();
     await locks.release();
 
-    await startWorkerProcess(server).waitForLog('daily run finished');
+    await startWorkerAndWaitForRun();
 
     expect(await getListLengths()).toEqual(COMPLETE_LISTS);
   });
 
   it('gives each user one complete list when two workers run at once', async () => {
     const locks = await blockListOfLastUser();
-    const workers = [startWorkerProcess(server), startWorkerProcess(server)];
+    const workers = [await startWorkerProcess(server), await startWorkerProcess(server)];
     await locks.waitForBlockedConnections(2);
 
     await locks.release();
@@ -55,7 +61,7 @@ describe('the daily run in worker processes', () => {
   });
 
   it('runs later jobs after its database connections are terminated', async () => {
-    await startWorkerProcess(server).waitForLog('daily run finished');
+    await startWorkerAndWaitForRun();
     await terminateProcessConnections(server);
     await server.pool.query('DELETE FROM suggestion_lists');
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer.ts';
-import { getComponentName, OPERATIONS, resolveSchema } from './openApiDocument.ts';
+import { getComponentName, OPERATIONS, resolveSchema } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createTestClub, createTestInvite, createTestUser, createUserWithoutProfile } from '../support/factories.ts';
+import {
+  createTestClub,
+  createTestInvite,
+  createTestUser,
+  createTestUsers,
+  createUserWithoutProfile,
+} from '../support/factories.ts';
+import { countRows } from '../support/testDatabase.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { countRows, createTestUsers, getRemainingCount, postInvite, SLOT_START } from './inviteSupport.ts';
+import { getRemainingCount, postInvite, SLOT_START } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestUser } from '../support/factories.ts';
+import { createTestUser, createTestUsers } from '../support/factories.ts';
+import { countRows } from '../support/testDatabase.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { countRows, createTestUsers, getRemainingCount, postInvite } from './inviteSupport.ts';
+import { getRemainingCount, postInvite } from './support.ts';
 
 const server = await startTestServer();
 
@@ -27,6 +28,15 @@ describe('the daily invite limit', () => {
 
     expect(responses.map(({ body }) => body.status)).toEqual(Array(5).fill('pending'));
     expect(await getRemainingCount(sender)).toBeNull();
+  });
+
+  it('answers rate_limited to the 101st request in an hour, for a premium user too', async () => {
+    const [sender, recipient] = await createTestUsers(server, 2, { isPremium: true });
+    for (let index = 0; index < 100; index += 1) await postInvite(sender, recipient);
+
+    const { body } = await postInvite(sender, recipient);
+
+    expect(body.code).toBe('rate_limited');
   });
 
   it('does not count a refused invite', async () => {

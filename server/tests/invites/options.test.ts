@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createTestClub, createTestInvite, createTestUser } from '../support/factories.ts';
+import { createTestClub, createTestInvite, createTestUser, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, SLOT_START } from './inviteSupport.ts';
+import { SLOT_START } from './support.ts';
 
 const server = await startTestServer();
 

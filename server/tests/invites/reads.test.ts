@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createTestInvite } from '../support/factories.ts';
+import { createTestInvite, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, getStatus, SLOT_START } from './inviteSupport.ts';
+import { getStatus, SLOT_START } from './support.ts';
 
 const server = await startTestServer();
 

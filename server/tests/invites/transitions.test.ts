@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestInvite } from '../support/factories.ts';
+import { createTestInvite, createTestUsers } from '../support/factories.ts';
+import { countRows } from '../support/testDatabase.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { countRows, createTestUsers, getStatus, SLOT_START } from './inviteSupport.ts';
+import { getStatus, SLOT_START } from './support.ts';
 
 const server = await startTestServer();
 

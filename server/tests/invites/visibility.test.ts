@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createTestInvite, createTestUser, DEFAULT_PROFILE } from '../support/factories.ts';
+import { createTestInvite, createTestUser, createTestUsers, DEFAULT_PROFILE } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, getStatus, postInvite } from './inviteSupport.ts';
+import { getStatus, postInvite } from './support.ts';
 
 const server = await startTestServer();
 

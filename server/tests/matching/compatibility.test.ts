@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { calculateCompatibility } from '../../src/matching/compatibility.ts';
 import { calculateFactorValues } from '../../src/matching/factors.ts';
-import { calculateDistanceKm, toPosition } from '../../src/matching/geography.ts';
+import { calculateDistanceKm, convertToPosition } from '../../src/matching/geography.ts';
 import { getDisplayDistanceKm } from '../../src/matching/player.ts';
 import { getDownRankCodes } from '../../src/matching/score.ts';
 import { createPlayer, createViewer, getPositionAt } from './support.ts';
@@ -127,7 +127,7 @@ describe('distance', () => {
     ['two points across the antimeridian', { lat: 0, lon: 179.95 }, { lat: 0, lon: -179.95 }, 11],
     ['antipodes', { lat: 30, lon: 20 }, { lat: -30, lon: -160 }, 20015],
   ])('measures %s', (_title, from, to, expectedKm) => {
-    expect(Math.round(calculateDistanceKm(toPosition(from), toPosition(to)))).toBe(expectedKm);
+    expect(Math.round(calculateDistanceKm(convertToPosition(from), convertToPosition(to)))).toBe(expectedKm);
   });
 
   it('shows 15.2 km as 16 when the limit is 15', () => {

@@ -3,12 +3,12 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { runDailySuggestions } from '../../src/matching/dailyRun.ts';
-import { toPlayer } from '../../src/matching/playerRows.ts';
+import { convertToPlayer } from '../../src/matching/playerRows.ts';
 import { getCandidateIds, selectTopCandidates } from '../../src/matching/ranking.ts';
-import { createTestUser } from '../support/factories.ts';
+import { createTestBlock, createTestUser, createTestUsers } from '../support/factories.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
-import { createPlayerRowArbitrary, replacePopulation, toViewer } from './arbitraries.ts';
-import { createTestUsers, getStoredList, getSuggestedIds, insertBlock } from './support.ts';
+import { createPlayerRowArbitrary, replacePopulation, convertToViewer } from './arbitraries.ts';
+import { getStoredList, getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();
 const runAt = (time = START_TIME) => runDailySuggestions(server.pool, new Date(time));
@@ -77,7 +77,7 @@ describe('schedule', () => {
 
   it('leaves out blocked and dismissed players', async () => {
     const [viewer, blocker, dismissed, candidate] = await createTestUsers(server, 4);
-    await insertBlock(server, blocker, viewer);
+    await createTestBlock(server, blocker, viewer);
     await viewer.api.put(`/partners/${dismissed.id}/dismissal`).expect(204);
 
     await runAt();
@@ -145,10 +145,10 @@ describe('regions', () => {
 
     const property = fc.asyncProperty(rowsArbitrary, async (rows) => {
       await replacePopulation(server, rows);
-      const players = rows.map(toPlayer);
+      const players = rows.map(convertToPlayer);
       const expectedLists = rows
         .filter(({ status }) => status === 'active' || status === 'inactive')
-        .map((row) => [row.id, getCandidateIds(selectTopCandidates(toViewer(row), players))]);
+        .map((row) => [row.id, getCandidateIds(selectTopCandidates(convertToViewer(row), players))]);
 
       await runAt();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { createTestInvite, createTestUser } from '../support/factories.ts';
+import { createTestInvite, createTestUser, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, getHomeNorth, getSuggestedIds } from './support.ts';
+import { getHomeNorth, getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();
 const PAST_MATCH = { status: 'completed', slotStart: new Date('2027-02-20T18:00:00Z') } as const;

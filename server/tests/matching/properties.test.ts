@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 import { calculateCompatibility } from '../../src/matching/compatibility.ts';
 import { getExclusionCode, getVisibility } from '../../src/matching/eligibility.ts';
 import { calculateFactorValues, FACTORS } from '../../src/matching/factors.ts';
-import { toPlayer } from '../../src/matching/playerRows.ts';
+import { convertToPlayer } from '../../src/matching/playerRows.ts';
 import { createPrunedSelector } from '../../src/matching/prunedRanking.ts';
 import { getCandidateIds, selectTopCandidates } from '../../src/matching/ranking.ts';
 import { FACTOR_WEIGHTS } from '../../src/matching/score.ts';
 import { createCandidateIndex } from '../../src/matching/candidateIndex.ts';
-import { createPlayerRowArbitrary, toViewer } from './arbitraries.ts';
+import { createPlayerRowArbitrary, convertToViewer } from './arbitraries.ts';
 import { createPlayer, createViewer } from './support.ts';
 
 const SEED = 1;
@@ -23,7 +23,7 @@ function createRelations(rows) {
 
 it('allocates points that add up to the score, each within one point of its weighted value', () => {
   const property = fc.property(rowArbitrary, rowArbitrary, (viewerRow, candidateRow) => {
-    const pair = [toViewer(viewerRow), toPlayer(candidateRow)] as const;
+    const pair = [convertToViewer(viewerRow), convertToPlayer(candidateRow)] as const;
     const { score, factors } = calculateCompatibility(...pair);
     const values = calculateFactorValues(...pair);
 
@@ -53,9 +53,9 @@ it('rounds as integer arithmetic does for every rating gap and slot count, exact
 
 it('ranks no excluded or hidden candidate', () => {
   const property = fc.property(rowArbitrary, populationArbitrary, (viewerRow, rows) => {
-    const viewer = toViewer(viewerRow, createRelations(rows));
+    const viewer = convertToViewer(viewerRow, createRelations(rows));
 
-    for (const { candidate } of selectTopCandidates(viewer, rows.map(toPlayer))) {
+    for (const { candidate } of selectTopCandidates(viewer, rows.map(convertToPlayer))) {
       expect([getVisibility(viewer, candidate), getExclusionCode(viewer, candidate)]).toEqual(['visible', null]);
     }
   });
@@ -64,8 +64,8 @@ it('ranks no excluded or hidden candidate', () => {
 
 it('selects with pruning exactly what the full scan selects', () => {
   const property = fc.property(populationArbitrary, (rows) => {
-    const players = rows.map(toPlayer);
-    const viewers = rows.map((row) => toViewer(row, createRelations(rows)));
+    const players = rows.map(convertToPlayer);
+    const viewers = rows.map((row) => convertToViewer(row, createRelations(rows)));
     const selectPruned = createPrunedSelector(createCandidateIndex(players));
 
     expect(viewers.map((viewer) => getCandidateIds(selectPruned(viewer)))).toEqual(

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { evaluatePairs } from '../../src/matching/pairs.ts';
-import { createTestInvite, createTestUser } from '../support/factories.ts';
+import { createTestBlock, createTestInvite, createTestUser, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createPlayerRowArbitrary, replacePopulation } from './arbitraries.ts';
-import { createTestUsers, getHomeNorth, getSuggestedIds, insertBlock } from './support.ts';
+import { getHomeNorth, getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();
 const MONDAY_MORNING = { day: 0, slot: 'am' } as const;
@@ -62,7 +62,7 @@ describe('GET /exclusions', () => {
     await createTestUsers(server, 2, { level: 'A' });
     await createTestUser(server, { home: getHomeNorth(0.89) });
     await createTestUser(server, { home: getHomeNorth(0.9) });
-    await insertBlock(server, viewer, await createTestUser(server));
+    await createTestBlock(server, viewer, await createTestUser(server));
 
     expect(await getResolution(viewer)).toMatchObject({
       nearbyCount: 16,

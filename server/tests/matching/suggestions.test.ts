@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { createTestClub, createTestInvite, createTestUser, createUserWithoutProfile } from '../support/factories.ts';
+import {
+  createTestClub,
+  createTestInvite,
+  createTestUser,
+  createTestUsers,
+  createUserWithoutProfile,
+} from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, getHomeNorth, getStoredList, getSuggestedIds } from './support.ts';
+import { getHomeNorth, getStoredList, getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,13 +1,13 @@
-import { toPosition } from '../../src/matching/geography.ts';
+import { convertToPosition } from '../../src/matching/geography.ts';
 import type { Player, Viewer } from '../../src/matching/player.ts';
-import { createTestUser, type TestUser } from '../support/factories.ts';
+import type { TestUser } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
 
 const KM_PER_DEGREE = (6371 * Math.PI) / 180;
 
 /** The position `distanceKm` east of 0°, 0°, where the default player is. */
 export function getPositionAt(distanceKm: number) {
-  return toPosition({ lat: 0, lon: distanceKm / KM_PER_DEGREE });
+  return convertToPosition({ lat: 0, lon: distanceKm / KM_PER_DEGREE });
 }
 
 export function createPlayer(overrides: Partial<Player> = {}): Player {
@@ -36,19 +36,9 @@ export function getHomeNorth(degrees: number) {
   return { homeLat: 40.42 + degrees, homeLon: -3.7 };
 }
 
-export async function createTestUsers(server: TestServer, count: number, overrides = {}) {
-  const users: TestUser[] = [];
-  for (let index = 0; index < count; index++) users.push(await createTestUser(server, overrides));
-  return users;
-}
-
 export async function getSuggestedIds(user: TestUser, filters = {}): Promise<string[]> {
   const { body } = await user.api.get('/suggestions').query(filters).expect(200);
   return body.suggestions.map(({ partner }) => partner.id);
-}
-
-export async function insertBlock(server: TestServer, blocker: TestUser, blocked: TestUser) {
-  await server.pool.query('INSERT INTO blocks VALUES ($1, $2, $3)', [blocker.id, blocked.id, server.clock.now()]);
 }
 
 export async function getStoredList(server: TestServer, user: { id: string }) {

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { createTestInvite, createTestUser, DEFAULT_PROFILE } from '../support/factories.ts';
+import {
+  createTestBlock,
+  createTestInvite,
+  createTestUser,
+  createTestUsers,
+  DEFAULT_PROFILE,
+} from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createTestUsers, getSuggestedIds, insertBlock } from './support.ts';
+import { getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();
 
@@ -12,7 +18,7 @@ const enableWomenOnly = (user) =>
     .expect(200);
 
 describe.each([
-  ['blocked the viewer', (user, viewer) => insertBlock(server, user, viewer)],
+  ['blocked the viewer', (user, viewer) => createTestBlock(server, user, viewer)],
   ['paused', (user) => user.api.put('/me/pause').send({ until: null }).expect(200)],
   ['is suspended', (user) => server.pool.query('UPDATE users SET suspended_at = created_at WHERE id = $1', [user.id])],
   ['deleted their account', (user) => user.api.delete('/me').expect(204)],
@@ -70,15 +76,15 @@ it('shows a women-only viewer only women, and shows her to them', async () => {
 
 it('hides a player who blocked the viewer back, rather than listing them as blocked', async () => {
   const [viewer, user] = await createTestUsers(server, 2);
-  await insertBlock(server, viewer, user);
-  await insertBlock(server, user, viewer);
+  await createTestBlock(server, viewer, user);
+  await createTestBlock(server, user, viewer);
 
   expect((await viewer.api.get('/exclusions')).body.nearbyCount).toBe(0);
 });
 
 it('has no Partner detail for a player whom the viewer blocked', async () => {
   const [viewer, user] = await createTestUsers(server, 2);
-  await insertBlock(server, viewer, user);
+  await createTestBlock(server, viewer, user);
 
   expect((await viewer.api.get(`/partners/${user.id}`)).status).toBe(404);
 });

@@ -1,6 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { enqueueNotifications } from '../../src/notifications/queue.ts';
-import { createTestChat, insertTestMessages } from '../chat/chatFixtures.ts';
+import { createTestChat, insertTestMessages } from '../chat/support.ts';
+import { postInvite } from '../invites/support.ts';
+import { createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';
 
@@ -71,6 +73,35 @@ describe('invite notifications', () => {
     const [{ to, ...content }] = server.sentEmails;
     expect(to).toBe(diego.email);
     expect(JSON.stringify([content, server.sentPushes])).not.toMatch(/@|García/);
+  });
+
+  it.each([
+    ['pending', '/invites?tab=incoming'],
+    ['accepted', '/chat/:id'],
+  ])('after an invite that was %s is cancelled, opens %s', async (status, expectedPath) => {
+    const { ana, inviteId } = await createChatWithPushToken(status);
+
+    await ana.api.post(`/invites/${inviteId}/cancel`);
+    await server.runJobs();
+
+    expect(server.sentPushes).toMatchObject([{ path: expectedPath.replace(':id', inviteId) }]);
+  });
+
+  it.each([
+    [{ minutes: 1 }, 6],
+    [{ hours: 9 }, 10],
+  ])('for 5 invites to one user, each cancelled, %j apart, sends %i emails', async (interval, expectedCount) => {
+    const [sender, recipient] = await createTestUsers(server, 2, { isPremium: true });
+
+    for (let index = 0; index < 5; index += 1) {
+      const { body } = await postInvite(sender, recipient, { slotStart: '2027-03-09T18:30:00Z' });
+      await server.runJobs();
+      await sender.api.post(`/invites/${body.id}/cancel`).expect(200);
+      await server.runJobs();
+      server.clock.advanceTime(interval);
+    }
+
+    expect(server.sentEmails).toHaveLength(expectedCount);
   });
 
   it('sends nothing when notifications are off', async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createSession } from '../../src/auth/sessions.ts';
 import { publishEvent } from '../../src/realtime/events.ts';
-import { createTestChat } from '../chat/chatFixtures.ts';
+import { createTestChat } from '../chat/support.ts';
 import { createTestUser } from '../support/factories.ts';
 import { startApiInstance, startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getReputation } from '../../src/results/reputation.ts';
 import { createTestUser } from '../support/factories.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
-import { createPair, createPlayedMatch, postResult } from './helpers.ts';
+import { createPair, createPlayedMatch, postResult } from './support.ts';
 
 const server = await startTestServer();
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestUser, createUserWithoutProfile, DEFAULT_PROFILE } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createPair, createPlayedMatch, getLevelRatings, postResult } from './helpers.ts';
+import { createPair, createPlayedMatch, getLevelRatings, postResult } from './support.ts';
 
 const server = await startTestServer();
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createTestUser } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { createPair, createPlayedMatch, getLevelRatings, postResult } from './helpers.ts';
+import { createPair, createPlayedMatch, getLevelRatings, postResult } from './support.ts';
 
 const server = await startTestServer();
 const slotStart = new Date('2027-03-02T18:30:00Z');

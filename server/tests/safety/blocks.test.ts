@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createTestUsers, getStatus, postInvite } from '../invites/inviteSupport.ts';
-import { createTestInvite } from '../support/factories.ts';
+import { getStatus, postInvite } from '../invites/support.ts';
+import { createTestInvite, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

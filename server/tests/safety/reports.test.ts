@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestUsers } from '../invites/inviteSupport.ts';
-import { createTestInvite } from '../support/factories.ts';
+import { createTestInvite, createTestUsers } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();

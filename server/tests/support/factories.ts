@@ -11,6 +11,7 @@ import { createSession } from '../../src/auth/sessions.ts';
 import { insertClub } from '../../src/clubs/queries.ts';
 import type { Club, Court } from '../../src/clubs/schemas.ts';
 import type { ProfileInput } from '../../src/profiles/schemas.ts';
+import { insertBlock } from '../../src/safety/queries.ts';
 import { createApiClient, type TestServer } from './testServer.ts';
 
 const DEFAULT_CLUB = {
@@ -88,4 +89,15 @@ export function createTestInvite(
     createdAt: server.clock.now(),
     ...overrides,
   });
+}
+
+export async function createTestUsers(server: TestServer, userCount: number, overrides: Partial<PlayerFixture> = {}) {
+  const users: TestUser[] = [];
+  while (users.length < userCount) users.push(await createTestUser(server, overrides));
+  return users;
+}
+
+/** Inserts a block directly, without cancelling the pair's invites. */
+export function createTestBlock(server: TestServer, blocker: { id: string }, blocked: { id: string }) {
+  return insertBlock(server.pool, blocker.id, blocked.id, server.clock.now());
 }

@@ -34,3 +34,7 @@ export async function deleteAllRows(pool: Pool) {
   const tableNames = await getTableNames(pool);
   await pool.query(tableNames.map((name) => `DELETE FROM ${name}`).join(';'));
 }
+
+export async function countRows(server: { pool: Pool }, table: string) {
+  return (await server.pool.query(`SELECT count(*)::int FROM ${table}`)).rows[0].count;
+}

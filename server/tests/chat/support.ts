@@ -18,7 +18,3 @@ export async function insertTestMessages(server: TestServer, chatId: string, sen
   );
   await server.pool.query('UPDATE chats SET last_sequence = $2 WHERE id = $1', [chatId, count]);
 }
-
-export async function insertTestBlock(server: TestServer, blockerId: string, blockedId: string) {
-  await server.pool.query('INSERT INTO blocks VALUES ($1, $2, $3)', [blockerId, blockedId, server.clock.now()]);
-}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { resolveSchema } from '../http/openApiDocument.ts';
+import { resolveSchema } from '../http/support.ts';
 
 const MALFORMED_STRINGS = [
   '',

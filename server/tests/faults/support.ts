@@ -2,18 +2,23 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { expect, onTestFinished } from 'vitest';
+import { startSmtpInbox } from '../../dev/smtpInbox.ts';
+import { DAY_MS } from '../../src/durations.ts';
 import { createApiClient, type TestServer } from '../support/testServer.ts';
 
-// For tests that send no email.
-const UNUSED_SMTP_PORT = 1;
+async function startTestInbox() {
+  const inbox = await startSmtpInbox(0);
+  onTestFinished(inbox.stop);
+  return inbox.port;
+}
 
 /** Starts a production entry point on the test database. It is killed when the test ends. */
-function startProcess(entryPath: string, server: TestServer, smtpPort: number) {
+async function startProcess(entryPath: string, server: TestServer, smtpPort?: number) {
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     env: {
       DATABASE_URL: server.databaseUrl,
       PGAPPNAME: entryPath,
-      SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
+      SMTP_URL: `smtp://127.0.0.1:${smtpPort ?? (await startTestInbox())}`,
       MAIL_FROM: 'hello@example.com',
       SESSION_SECRET: server.dependencies.sessionSecret,
       PORT: '0',
@@ -41,37 +46,14 @@ function startProcess(entryPath: string, server: TestServer, smtpPort: number) {
   };
 }
 
-export async function startApiProcess(server: TestServer, smtpPort = UNUSED_SMTP_PORT) {
-  const { kill, waitForLog } = startProcess('src/main.ts', server, smtpPort);
+export async function startApiProcess(server: TestServer, smtpPort?: number) {
+  const { kill, waitForLog } = await startProcess('src/main.ts', server, smtpPort);
   const url = `http://127.0.0.1:${(await waitForLog('API listening')).port}`;
   return { url, kill, waitForLog, createClient: (user?: { token: string }) => createApiClient(url, user?.token) };
 }
 
-export function startWorkerProcess(server: TestServer, smtpPort = UNUSED_SMTP_PORT) {
+export function startWorkerProcess(server: TestServer, smtpPort?: number) {
   return startProcess('src/worker.ts', server, smtpPort);
-}
-
-/** Runs `sql` in a transaction that stays open, so that a process blocks on its locks until `release` is called. */
-export async function holdLocks(server: TestServer, sql: string, parameters: unknown[] = []) {
-  const client = await server.pool.connect();
-  await client.query('BEGIN');
-  await client.query(sql, parameters);
-
-  async function countBlockedConnections() {
-    const { rowCount } = await server.pool.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rowCount;
-  }
-
-  return {
-    waitForBlockedConnections: (count = 1) =>
-      expect.poll(countBlockedConnections, { timeout: 50_000 }).toBeGreaterThanOrEqual(count),
-    async release() {
-      await client.query('ROLLBACK');
-      client.release();
-    },
-  };
 }
 
 /** Terminates every connection that the API or worker process has to the test database. */
@@ -85,7 +67,7 @@ export async function terminateProcessConnections(server: TestServer) {
 /** The processes use the system clock, so fixtures are dated from it. Returns 19:00 UTC in two days. */
 export function synchronizeClock(server: TestServer) {
   server.clock.setTime(new Date().toISOString());
-  const slotStart = new Date(Date.now() + 2 * 24 * 3_600_000);
+  const slotStart = new Date(Date.now() + 2 * DAY_MS);
   slotStart.setUTCHours(19, 0, 0, 0);
   return slotStart;
 }

@@ -1,16 +1,9 @@
-import { z } from 'zod';
 import { CLUB_COLUMNS } from '../clubs/queries.ts';
 import type { ClubSummary, Court } from '../clubs/schemas.ts';
 import { type Database, getOnlyRow } from '../db/pool.ts';
-import { instantSchema } from '../http/schemas.ts';
-import { getLikeliestStart, listDateOptions, type TimeRange } from './dateOptions.ts';
-import { MATCH_INTERVAL } from './status.ts';
-
-export const CLUB_PREFERENCES = ['both', 'viewer', 'partner'] as const;
-
-export const freeSlotSchema = z
-  .object({ slotStart: instantSchema, timeZone: z.string() })
-  .meta({ id: 'FreeSlot', description: 'The likeliest start for a match, and the time zone of its club.' });
+import type { TimeRange } from './dateOptions.ts';
+import type { CLUB_PREFERENCES } from './schemas.ts';
+import { MATCH_INTERVAL_SQL } from './status.ts';
 
 interface ClubOption extends ClubSummary {
   preferredBy: (typeof CLUB_PREFERENCES)[number];
@@ -28,9 +21,9 @@ interface PairSchedule {
 
 async function getBusyRanges(db: Database, userIds: string[], now: Date): Promise<TimeRange[]> {
   const { rows } = await db.query<TimeRange>(
-    `SELECT slot_start AS start, slot_start + ${MATCH_INTERVAL} AS end FROM invites
+    `SELECT slot_start AS start, slot_start + ${MATCH_INTERVAL_SQL} AS end FROM invites
      WHERE (from_id = ANY($1) OR to_id = ANY($1)) AND status = 'accepted'
-       AND slot_start > $2::timestamptz - ${MATCH_INTERVAL}
+       AND slot_start > $2::timestamptz - ${MATCH_INTERVAL_SQL}
      UNION ALL
      SELECT starts_at, ends_at FROM event_signups JOIN club_events ON club_events.id = event_id
      WHERE user_id = ANY($1) AND cancelled_at IS NULL AND ends_at > $2`,
@@ -74,21 +67,4 @@ export async function getPairSchedule(
     busyRanges: await getBusyRanges(db, [viewerId, partnerId], now),
     clubs: await getClubOptions(db, viewerId, partnerId),
   };
-}
-
-/** Returns the start that the invite options preselect, or null when the pair has no free time in common. */
-export async function getNextFreeSlot(
-  db: Database,
-  viewerId: string,
-  partnerId: string,
-  now: Date,
-): Promise<z.infer<typeof freeSlotSchema> | null> {
-  const { sharedMask, busyRanges, clubs } = await getPairSchedule(db, viewerId, partnerId, now);
-  const timeZone = clubs[0]?.timeZone;
-  if (!timeZone) return null;
-  const slotStart = getLikeliestStart(
-    listDateOptions({ availabilityMask: sharedMask, busyRanges, timeZone }, now),
-    now,
-  );
-  return slotStart && { slotStart, timeZone };
 }

@@ -1,1 +1,0 @@
-export const matchingErrorStatuses = {} as const;
