@@ -1,5 +1,11 @@
-import { expect, test } from './support';
-import { postInvite, pressInvite } from './support/invites';
+import { expect, setOffline, test, waitForStoredCache } from './support';
+import {
+  createNamedPlayers,
+  openOutgoingInvites,
+  postInvite,
+  pressInvite,
+  sendInviteFromToday,
+} from './support/invites';
 
 test('19:30 at a Spanish club is 19:30 there when chosen on a phone set to Dubai', async ({ town, openApp }) => {
   const marta = await town.createPlayer({ displayName: 'Marta' });
@@ -49,4 +55,35 @@ test('cancelling an accepted match reaches the partner', async ({ town, openApp 
   await page.getByRole('dialog', { name: 'Cancel this match?' }).getByRole('button', { name: 'Cancel match' }).click();
 
   await expect(martaPage.getByTestId('invite-card')).toContainText('Cancelled');
+});
+
+test('the server’s refusal opens the Paywall when the app’s count is outdated', async ({ town, openApp, sql }) => {
+  const recipients = await createNamedPlayers(town, ['Marta', 'Diego', 'Omar', 'Sofia']);
+  const ana = await town.createPlayer();
+  await postInvite(ana, recipients[0]!);
+  const page = await openApp(ana);
+  await pressInvite(page, 'Sofia');
+  await expect(page.getByText('2 of 3 invites left today.')).toBeVisible();
+  await sql('UPDATE invite_counters SET count = 3');
+
+  await page.getByRole('button', { name: /^Send invite/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'You’ve used today’s three invites' })).toBeVisible();
+  expect(await sql('SELECT id FROM invites')).toHaveLength(1);
+});
+
+test('a queued invite that exceeds the limit shows why it was not sent', async ({ town, openApp, sql }) => {
+  await town.createPlayer({ displayName: 'Marta' });
+  const ana = await town.createPlayer();
+  const page = await openApp(ana);
+  await waitForStoredCache(page, 'likeliestStart');
+  await setOffline(page, true);
+  await sendInviteFromToday(page, 'Marta');
+  await openOutgoingInvites(page);
+  await sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [ana.id]);
+
+  await setOffline(page, false);
+
+  await expect(page.getByTestId('queued-invite-card')).toContainText('You had already used that day’s free invites');
+  expect(await sql('SELECT id FROM invites')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { expect, failRequests, test } from './support';
+import { pressInvite } from './support/invites';
 
 test('a purchase unlocks the screen that led to the Paywall', async ({ town, openApp }) => {
   const ana = await town.createPlayer();
@@ -22,4 +23,35 @@ test('a purchase that the server failed to confirm is confirmed after a restart'
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'You have Premium' })).toBeVisible();
+});
+
+test.describe('with no invite left', () => {
+  test.beforeEach(({ town }) => town.createPlayer({ displayName: 'Marta' }));
+
+  test('a purchase returns to the invite in progress', async ({ town, openApp, sql }) => {
+    const ana = await town.createPlayer();
+    const page = await openApp(ana);
+    await pressInvite(page, 'Marta');
+    await page.getByRole('radio', { name: '21:00' }).click();
+    await sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [ana.id]);
+    await page.getByRole('button', { name: /^Send invite/ }).click();
+
+    await page.getByRole('button', { name: /^Get Premium/ }).click();
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await page.getByRole('button', { name: /^Send invite.*21:00/ }).click();
+
+    await expect(page.getByText('Invite sent to Marta')).toBeVisible();
+  });
+
+  test('closing the Paywall returns to Partner detail', async ({ town, openApp, sql }) => {
+    const ana = await town.createPlayer();
+    await sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [ana.id]);
+    const page = await openApp(ana);
+    await pressInvite(page, 'Marta');
+
+    await page.getByRole('button', { name: 'Close' }).click();
+
+    await expect(page.getByRole('button', { name: 'Invite', exact: true })).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });

@@ -13,7 +13,8 @@ import { useState } from 'react';
 import type { EventForm } from '@/lib/eventForm';
 
 import { apiClient } from './client';
-import { CURSOR_PAGING, refreshAfterWrite } from './clubQueryOptions';
+import { CURSOR_PAGING } from './paging';
+import { refreshAfterWrite } from './refreshAfterWrite';
 import type { Schemas } from './types';
 
 export type ClubEvent = Schemas['ClubEvent'];

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { apiClient } from './client';
+import { CURSOR_PAGING } from './paging';
 import type { Schemas } from './types';
 
 export type Analytics = Schemas['Analytics'];
@@ -11,8 +12,7 @@ export function useHistory(): UseInfiniteQueryResult<HistoryEntry[]> {
     queryKey: ['history', 'entries'],
     queryFn: async ({ pageParam }) =>
       (await apiClient.get<Schemas['HistoryPage']>('/history', { params: { cursor: pageParam } })).data,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => pages.flatMap((page) => page.entries),
   });
 }

@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -13,6 +12,7 @@ import type { QueuedRequest } from '@/store/offlineQueue';
 
 import { apiClient } from './client';
 import { useMe } from './me';
+import { CURSOR_PAGING } from './paging';
 import { invalidateResources, queryClient } from './queryClient';
 import { defineRequestKind } from './queuedRequests';
 import type { Resource, Schemas } from './types';
@@ -23,12 +23,10 @@ type InvitePage = Schemas['InvitePage'];
 type InviteOptions = Schemas['InviteOptions'];
 type InviteBody = Omit<Schemas['NewInvite'], 'requestId'>;
 
-interface InviteListQuery {
+type InviteListQuery = typeof CURSOR_PAGING & {
   queryKey: string[];
   queryFn: (context: { pageParam: string | null }) => Promise<InvitePage>;
-  initialPageParam: string | null;
-  getNextPageParam: (page: InvitePage) => string | null;
-}
+};
 
 interface QueuedInviteSummary {
   firstName: string;
@@ -68,8 +66,7 @@ function createListQuery(direction: InviteDirection): InviteListQuery {
   return {
     queryKey: ['invites', 'list', direction],
     queryFn: ({ pageParam }) => fetchInvitePage(direction, pageParam),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   };
 }
 
@@ -83,14 +80,11 @@ async function fetchInviteSummary(): Promise<Schemas['InviteSummary']> {
   return data;
 }
 
-export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<InfiniteData<InvitePage>> {
-  return useInfiniteQuery(createListQuery(direction));
-}
-
-/** Counts the unread messages in the loaded pages of one list. */
-export function useUnreadMessageCount(direction: InviteDirection): number {
-  const invites = useInvites(direction).data?.pages.flatMap((page) => page.invites) ?? [];
-  return invites.reduce((count, { chatPreview }) => count + (chatPreview?.unreadCount ?? 0), 0);
+export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<Invite[]> {
+  return useInfiniteQuery({
+    ...createListQuery(direction),
+    select: ({ pages }) => pages.flatMap((page) => page.invites),
+  });
 }
 
 export function useInvite(inviteId: string): UseQueryResult<Invite> {

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { apiClient } from './client';
-import { refreshAfterWrite } from './clubQueryOptions';
+import { refreshAfterWrite } from './refreshAfterWrite';
 import type { Schemas } from './types';
 
 export type Membership = Schemas['Membership'];

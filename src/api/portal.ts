@@ -9,8 +9,9 @@ import {
 } from '@tanstack/react-query';
 
 import { apiClient } from './client';
-import { CURSOR_PAGING, refreshAfterWrite } from './clubQueryOptions';
+import { CURSOR_PAGING } from './paging';
 import { CACHE_MAX_AGE_MS, invalidateResources } from './queryClient';
+import { refreshAfterWrite } from './refreshAfterWrite';
 import type { Schemas } from './types';
 
 export type ClubRequest = Schemas['ClubRequest'];

@@ -8,6 +8,7 @@ import {
 
 import { apiClient } from './client';
 import { INVITE_RESOURCES } from './invites';
+import { CURSOR_PAGING } from './paging';
 import { invalidateResources } from './queryClient';
 import type { Schemas } from './types';
 
@@ -22,8 +23,7 @@ export function useBlockedPlayers(): UseInfiniteQueryResult<InfiniteData<Blocked
     queryKey: ['blocks'],
     queryFn: async ({ pageParam }) =>
       (await apiClient.get<BlockedPlayerPage>('/blocks', { params: { cursor: pageParam } })).data,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 

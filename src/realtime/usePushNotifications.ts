@@ -32,20 +32,20 @@ function usePushRegistration(pathname: string): void {
   }, [shouldRegister, isPermissionScreen, registerPushToken]);
 }
 
+function openPath(path: string): void {
+  if (path === '/') router.dismissTo('/');
+  else router.navigate(path as Href);
+}
+
 function usePushListener(pathname: string): void {
   const { push } = useServices();
   const { t } = useTranslation('chat');
 
   const handleMessage = useEffectEvent(({ title, body, path, wasTapped }: PushMessage): void => {
     if (!APP_PATH_PATTERN.test(path) || path === pathname) return;
-    const openScreen = (): void => (path === '/' ? router.dismissTo('/') : router.push(path as Href));
-    if (wasTapped) openScreen();
-    else
-      showToast({
-        tone: 'info',
-        message: t('push.toast', { title, body }),
-        action: { label: t('push.open'), onPress: openScreen },
-      });
+    if (wasTapped) return openPath(path);
+    const action = { label: t('push.open'), onPress: () => openPath(path) };
+    showToast({ tone: 'info', message: t('push.toast', { title, body }), action });
   });
 
   useEffect(() => push.onMessage((message) => handleMessage(message)), [push]);

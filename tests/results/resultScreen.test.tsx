@@ -5,7 +5,16 @@ import { invalidateResources } from '@/api/queryClient';
 import type { Match } from '@/api/results';
 import ResultScreen from '@/app/(main)/result/[inviteId]';
 
-import { apiError, buildMe, getCurrentUrl, getRequests, mockApi, renderScreen, setOffline } from '../support';
+import {
+  apiError,
+  buildMe,
+  getCurrentUrl,
+  getRequests,
+  mockApi,
+  pendingResponse,
+  renderScreen,
+  setOffline,
+} from '../support';
 import { buildMatch, buildRatedMatch, WON_RESULT } from './fixtures';
 
 const POST_ROUTE = 'POST /invites/invite-1/result';
@@ -173,6 +182,27 @@ describe('a result saved offline', () => {
 
   it('shows as queued', async () => {
     expect(await queueResult()).toBeOnTheScreen();
+  });
+
+  it('does not return to the form between its delivery and the refetch of the match', async () => {
+    await queueResult();
+    mockApi(POST_ROUTE, buildRatedMatch());
+    mockApi('GET /invites/invite-1/result', pendingResponse);
+
+    setOffline(false);
+    await act(flushOfflineQueue);
+
+    expect(screen.queryByRole('button', { name: 'Save result' })).toBeNull();
+  });
+
+  it('is confirmed once it has been delivered', async () => {
+    await queueResult();
+    mockSavedMatch(buildRatedMatch());
+
+    setOffline(false);
+    await act(flushOfflineQueue);
+
+    expect(await screen.findByText('Result saved')).toBeOnTheScreen();
   });
 
   it('shows why the server refused it later', async () => {

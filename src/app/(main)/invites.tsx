@@ -1,25 +1,28 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { inviteRequests, useInviteSummary, useUnreadMessageCount, type InviteDirection } from '@/api/invites';
+import type { InviteDirection } from '@/api/invites';
 import { InviteList } from '@/components/invites/InviteList';
+import { useAttentionCounts } from '@/components/invites/useAttentionCounts';
 import { Screen, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/theme';
+
+const DIRECTIONS: InviteDirection[] = ['incoming', 'outgoing'];
 
 export default function InvitesScreen(): ReactElement {
   const { t } = useTranslation('invites');
   const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const direction = tab === 'outgoing' ? 'outgoing' : 'incoming';
-  const waitingCount = useInviteSummary().data?.waitingInviteCount ?? 0;
-  const queuedInvites = inviteRequests.useRequests();
-  const incomingCount = waitingCount + useUnreadMessageCount('incoming');
-  const outgoingCount = queuedInvites.length + useUnreadMessageCount('outgoing');
+  const counts = useAttentionCounts();
+  const [defaultDirection] = useState<InviteDirection>(
+    counts.incoming === 0 && counts.outgoing > 0 ? 'outgoing' : 'incoming',
+  );
+  const direction = DIRECTIONS.find((value) => value === tab) ?? defaultDirection;
 
-  function createTab(value: InviteDirection, count: number): { value: InviteDirection; label: string } {
+  function createTab(value: InviteDirection): { value: InviteDirection; label: string } {
     const label = t(`tabs.${value}`);
-    return { value, label: count > 0 ? `${label} · ${count}` : label };
+    return { value, label: counts[value] > 0 ? `${label} · ${counts[value]}` : label };
   }
 
   return (
@@ -28,12 +31,12 @@ export default function InvitesScreen(): ReactElement {
         <SegmentedControl
           role="tab"
           label={t('title')}
-          options={[createTab('incoming', incomingCount), createTab('outgoing', outgoingCount)]}
+          options={DIRECTIONS.map(createTab)}
           value={direction}
           onChange={(value) => router.setParams({ tab: value })}
         />
       </View>
-      <InviteList key={direction} direction={direction} queuedInvites={direction === 'outgoing' ? queuedInvites : []} />
+      <InviteList key={direction} direction={direction} />
     </Screen>
   );
 }

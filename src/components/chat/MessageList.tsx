@@ -32,6 +32,8 @@ export function MessageList({ rows, history, partnerName, canRetry }: MessageLis
       keyExtractor={(row) => `${row.senderId}:${row.requestId}`}
       renderItem={({ item }) => <MessageBubble {...item} partnerName={partnerName} canRetry={canRetry} />}
       initialNumToRender={INITIAL_ROW_COUNT}
+      // Android clips by default, which prevents selecting the text of a row.
+      removeClippedSubviews={false}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       onEndReached={history.hasEarlierFailed ? undefined : history.loadEarlier}
       ListFooterComponent={

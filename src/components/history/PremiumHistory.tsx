@@ -1,58 +1,30 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
-import { useAnalytics, useHistory } from '@/api/history';
+import { useHistory } from '@/api/history';
 import { invalidateResources } from '@/api/queryClient';
 import type { Match } from '@/api/results';
+import { useSheetTarget } from '@/components/forms/useSheetTarget';
 import { returnToToday } from '@/components/results/navigation';
-import { Card, EmptyState, ErrorNotice, PagedList, Screen, SectionLabel, Skeleton, Tag } from '@/components/ui';
-import { sizes } from '@/theme';
+import { EmptyState, PagedList, Screen, Tag } from '@/components/ui';
 
+import { AnalyticsSection } from './AnalyticsSection';
 import { HistoryPreview } from './HistoryPreview';
 import { HistoryRow } from './HistoryRow';
-import { LevelTrendCard } from './LevelTrendCard';
-import { CHART_HEIGHT } from './LevelChart';
 import { MatchSheet } from './MatchSheet';
-import { WinRateCard } from './WinRateCard';
-
-/** `hasListFailed` leaves the error to the list below, so that the screen shows it once. */
-function AnalyticsSection({ hasListFailed }: { hasListFailed: boolean }): ReactElement | null {
-  const { t } = useTranslation('history');
-  const { data: analytics, error, refetch } = useAnalytics();
-
-  if (analytics) {
-    const { matchCount } = analytics.overall;
-    return (
-      <>
-        <LevelTrendCard analytics={analytics} />
-        {matchCount > 0 && <WinRateCard analytics={analytics} />}
-        {matchCount > 0 && <SectionLabel label={t('matches.heading', { count: matchCount })} />}
-      </>
-    );
-  }
-  if (error) return hasListFailed ? null : <ErrorNotice error={error} onRetry={() => void refetch()} />;
-  return (
-    <Card>
-      <Skeleton width="40%" height={sizes.field} />
-      <Skeleton height={CHART_HEIGHT} />
-    </Card>
-  );
-}
 
 export function PremiumHistory(): ReactElement {
   const { t } = useTranslation('history');
   const history = useHistory();
-  const [selectedMatch, setSelectedMatch] = useState<Match | null>(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const matchSheet = useSheetTarget<Match>();
   const refreshHistory = (): Promise<void> => invalidateResources('history');
   if (getErrorCode(history.error) === 'premium_required') return <HistoryPreview />;
 
   function openMatch(match: Match): void {
-    if (!match.levelChange) return router.push(`/result/${match.inviteId}`);
-    setSelectedMatch(match);
-    setIsSheetVisible(true);
+    if (match.levelChange) matchSheet.open(match);
+    else router.push(`/result/${match.inviteId}`);
   }
 
   return (
@@ -74,9 +46,7 @@ export function PremiumHistory(): ReactElement {
           />
         }
       />
-      {selectedMatch && (
-        <MatchSheet match={selectedMatch} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
-      )}
+      {matchSheet.target && <MatchSheet match={matchSheet.target} {...matchSheet.sheetProps} />}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '@/api/invites';
-import { Confirmation, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Button, Confirmation, Row, Stack, Text } from '@/components/ui';
 
 import { useMatchActions } from './useMatchActions';
 import { useMatchLabels } from './useMatchLabels';
@@ -38,9 +38,23 @@ export function AcceptedConfirmation({ invite, isVisible, onClose }: AcceptedCon
             {venue}
           </Text>
         </Stack>
-        <Row gap="md">
-          <IconButton variant="onPrimary" icon="calendar" label={t('match.addToCalendar')} onPress={addToCalendar} />
-          <IconButton variant="onPrimary" icon="share-outline" label={t('match.share')} onPress={shareMatch} />
+        <Row wrap justify="center">
+          <Button
+            size="sm"
+            variant="onPrimary"
+            icon="calendar"
+            label={t('accepted.calendar')}
+            aria-label={t('match.addToCalendar')}
+            onPress={addToCalendar}
+          />
+          <Button
+            size="sm"
+            variant="onPrimary"
+            icon="share-outline"
+            label={t('accepted.share')}
+            aria-label={t('match.share')}
+            onPress={shareMatch}
+          />
         </Row>
       </Stack>
     </Confirmation>

@@ -9,10 +9,9 @@ import { useMatchLabels } from './useMatchLabels';
 
 type CancelInviteSheetProps = { invite: Invite; isVisible: boolean; onClose: () => void };
 
-function getCancellationKind({ phase, chatId, slotStart }: Invite, nowMs: number): 'invite' | 'match' | 'notPlayed' {
+function getCancellationKind({ chatId, slotStart }: Invite, nowMs: number): 'invite' | 'match' | 'notPlayed' {
   if (!chatId) return 'invite';
-  if (phase === 'closed') return Date.parse(slotStart) > nowMs ? 'match' : 'notPlayed';
-  return phase === 'upcoming' ? 'match' : 'notPlayed';
+  return Date.parse(slotStart) > nowMs ? 'match' : 'notPlayed';
 }
 
 /** Confirms cancelling a pending invite or an upcoming match, or marking a started match as not played. */

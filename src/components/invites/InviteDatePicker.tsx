@@ -10,24 +10,29 @@ import { RadioScroller } from './RadioScroller';
 
 type InviteDatePickerProps = {
   dates: Schemas['InviteDateOption'][];
+  timeZone: string;
   selectedDate: string | undefined;
   onChange: (date: string) => void;
 };
 
-export function InviteDatePicker({ dates, selectedDate, onChange }: InviteDatePickerProps): ReactElement {
+export function InviteDatePicker({ dates, timeZone, selectedDate, onChange }: InviteDatePickerProps): ReactElement {
   const { t } = useTranslation(['invites', 'player']);
-  const { formatWeekday, formatDayOfMonth, formatLongDate } = useDateFormat();
+  const { formatWeekday, formatDayOfMonth, formatLongDate, formatTime } = useDateFormat();
 
   function renderDate(option: Schemas['InviteDateOption'], isSelected: boolean): ReactElement {
-    const isBooked = getFreeStarts(option).length === 0;
+    const [firstStart] = getFreeStarts(option);
+    const isBooked = !firstStart;
     const dayPartLabels = option.dayParts.map((dayPart) => t(`player:dayParts.${dayPart}`));
     const description = isBooked ? t('sheet.booked') : dayPartLabels.join(', ');
-    const isAbridged = !isBooked && dayPartLabels.length > 1;
+    const caption =
+      firstStart && dayPartLabels.length > 1
+        ? t('sheet.from', { time: formatTime(firstStart, timeZone) })
+        : description;
     return (
       <DateOption
         weekday={formatWeekday(option.date)}
         day={formatDayOfMonth(option.date)}
-        caption={isAbridged ? t('player:slotCount', { count: dayPartLabels.length }) : description}
+        caption={caption}
         aria-label={`${formatLongDate(option.date)}, ${description}`}
         isSelected={isSelected}
         disabled={isBooked}

@@ -2,43 +2,43 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInvites, type Invite, type InviteDirection, type QueuedInvite } from '@/api/invites';
+import { inviteRequests, useInvites, type Invite, type InviteDirection } from '@/api/invites';
 import { invalidateResources } from '@/api/queryClient';
 import { useCalendarClashes } from '@/components/calendar/useCalendarClashes';
 import { EmptyState, PagedList, RiseIn, SectionLabel, SkeletonCards, Stack } from '@/components/ui';
 import { arrangeInvites } from '@/lib/inviteTimeline';
 
-import { InviteCard } from './InviteCard';
+import { AnsweredInviteCard } from './AnsweredInviteCard';
 import { InviteOverlays } from './InviteOverlays';
+import { PendingInviteCard } from './PendingInviteCard';
 import { QueuedInviteCard } from './QueuedInviteCard';
 import { useCurrentTime } from './useCurrentTime';
 import { useInviteInteractions } from './useInviteInteractions';
 
-type InviteListProps = { direction: InviteDirection; queuedInvites: QueuedInvite[] };
-
-export function InviteList({ direction, queuedInvites }: InviteListProps): ReactElement {
+export function InviteList({ direction }: { direction: InviteDirection }): ReactElement {
   const { t } = useTranslation('invites');
   const query = useInvites(direction);
   const interactions = useInviteInteractions();
   const hasClash = useCalendarClashes();
   const nowMs = useCurrentTime();
-  const invites = arrangeInvites(query.data?.pages.flatMap((page) => page.invites) ?? [], nowMs);
-  const hasQueuedInvites = queuedInvites.length > 0;
+  const invites = arrangeInvites(query.data ?? [], nowMs);
+  const queuedInvites = inviteRequests.useRequests();
+  const hasQueuedInvites = direction === 'outgoing' && queuedInvites.length > 0;
 
   function renderInvite(invite: Invite, index: number): ReactElement {
     const { phase, slotStart } = invite;
+    const cardProps = { invite, nowMs, interactions };
     return (
       <RiseIn index={index}>
         <Stack gap="md">
           {invites[index - 1]?.phase !== phase && (
             <SectionLabel label={t(`sections.${phase === 'pending' ? direction : phase}`)} />
           )}
-          <InviteCard
-            invite={invite}
-            nowMs={nowMs}
-            hasClash={direction === 'incoming' && hasClash(slotStart)}
-            interactions={interactions}
-          />
+          {phase === 'pending' ? (
+            <PendingInviteCard {...cardProps} hasClash={hasClash(slotStart)} />
+          ) : (
+            <AnsweredInviteCard {...cardProps} />
+          )}
         </Stack>
       </RiseIn>
     );

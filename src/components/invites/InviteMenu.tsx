@@ -8,9 +8,22 @@ import type { SheetAction } from '@/components/ui';
 
 import { useMatchActions } from './useMatchActions';
 
-type InviteMenuProps = { invite: Invite; isVisible: boolean; onClose: () => void; onCancel: () => void };
+type InviteMenuProps = {
+  invite: Invite;
+  isVisible: boolean;
+  onClose: () => void;
+  onCancel: () => void;
+  /** Listed first. */
+  actions?: SheetAction[];
+};
 
-export function InviteMenu({ invite, isVisible, onClose, onCancel }: InviteMenuProps): ReactElement | null {
+export function InviteMenu({
+  invite,
+  isVisible,
+  onClose,
+  onCancel,
+  actions = [],
+}: InviteMenuProps): ReactElement | null {
   const { t } = useTranslation('invites');
   const { addToCalendar, shareMatch } = useMatchActions(invite);
   const { partner } = invite;
@@ -24,8 +37,9 @@ export function InviteMenu({ invite, isVisible, onClose, onCancel }: InviteMenuP
         { label: t('cancel.match.action'), icon: 'close-circle', onPress: onCancel },
       ];
     }
-    if (invite.status === 'accepted')
+    if (invite.status === 'accepted') {
       return [{ label: t('cancel.notPlayed.action'), icon: 'close-circle', onPress: onCancel }];
+    }
     if (invite.status !== 'completed') return [];
     return [{ label: t('match.viewResult'), icon: 'trophy', onPress: () => router.push(`/result/${invite.id}`) }];
   }
@@ -36,6 +50,7 @@ export function InviteMenu({ invite, isVisible, onClose, onCancel }: InviteMenuP
       isVisible={isVisible}
       onClose={onClose}
       actions={[
+        ...actions,
         { label: t('menu.viewProfile'), icon: 'person', onPress: () => router.push(`/partners/${partner.id}`) },
         ...listMatchActions(),
       ]}

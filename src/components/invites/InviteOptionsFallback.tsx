@@ -3,12 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
-import { EmptyState, ErrorState, Skeleton, Stack } from '@/components/ui';
+import { EmptyState, ErrorState, Row, Skeleton, Stack } from '@/components/ui';
 import { sizes } from '@/theme';
 
-const SKELETON_HEIGHTS = [sizes.ring.lg, sizes.chip, sizes.row, sizes.row];
+function SkeletonRow({
+  count,
+  height,
+  radius,
+}: {
+  count: number;
+  height: number;
+  radius: 'md' | 'pill';
+}): ReactElement {
+  return (
+    <Row>
+      {Array.from({ length: count }, (_value, index) => (
+        <Stack key={index} flex>
+          <Skeleton height={height} radius={radius} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
 
-/** Stands in for the invite form while it has no options: neither fetched nor cached. */
+/** Replaces the invite form while its options are neither fetched nor cached. */
 export function InviteOptionsFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation(['invites', 'common', 'ui']);
   const retry = (): void => void query.refetch();
@@ -27,9 +45,11 @@ export function InviteOptionsFallback({ query }: { query: UseQueryResult }): Rea
   if (query.error) return <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} />;
   return (
     <Stack gap="md" accessible role="progressbar" aria-label={t('ui:loading')} aria-busy>
-      {SKELETON_HEIGHTS.map((height, index) => (
-        <Skeleton key={index} height={height} radius="md" />
-      ))}
+      <SkeletonRow count={4} height={sizes.ring.lg} radius="md" />
+      <SkeletonRow count={5} height={sizes.chip} radius="pill" />
+      <Skeleton height={sizes.row} radius="md" />
+      <Skeleton height={sizes.row} radius="md" />
+      <Skeleton height={sizes.button} radius="pill" />
     </Stack>
   );
 }

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FactorBreakdown } from '@/components/partners/FactorBreakdown';
-import { Sheet, usePlayerLabels } from '@/components/ui';
+import { Sheet, usePlayerLabels, type SheetAction } from '@/components/ui';
 
 import { AcceptedConfirmation } from './AcceptedConfirmation';
 import { AnswerButtons } from './AnswerButtons';
@@ -10,9 +12,16 @@ import { InviteMenu } from './InviteMenu';
 import type { InviteInteractions } from './useInviteInteractions';
 
 export function InviteOverlays({ interactions }: { interactions: InviteInteractions }): ReactElement | null {
+  const { t } = useTranslation('invites');
   const { getLevelLabel, getPlayLabel } = usePlayerLabels();
   const { selectedInvite: invite, overlay, openOverlay, closeOverlay } = interactions;
   if (!invite) return null;
+
+  const chatAction: SheetAction = {
+    label: t('chat.open'),
+    icon: 'chatbubble',
+    onPress: () => router.push(`/chat/${invite.id}`),
+  };
 
   return (
     <>
@@ -30,6 +39,7 @@ export function InviteOverlays({ interactions }: { interactions: InviteInteracti
       <InviteMenu
         invite={invite}
         isVisible={overlay === 'menu'}
+        actions={invite.phase === 'pending' ? [chatAction] : []}
         onClose={closeOverlay}
         onCancel={() => openOverlay(invite, 'cancel')}
       />

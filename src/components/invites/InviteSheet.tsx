@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInviteAllowance, useInviteOptions } from '@/api/invites';
@@ -12,27 +13,29 @@ import { InviteSheetFooter } from './InviteSheetFooter';
 import { InviteTimePicker } from './InviteTimePicker';
 import { InviteVenuePicker } from './InviteVenuePicker';
 import { useCurrentTime } from './useCurrentTime';
-import { openInvitePaywall, useSendInvite } from './useSendInvite';
+import { useInvitePaywall } from './useInvitePaywall';
+import { useSendInvite } from './useSendInvite';
 
 type InviteSheetProps = { partner: { id: string; firstName: string }; isVisible: boolean; onClose: () => void };
 
-/** Fetches its options while it is hidden, so that it works offline. With no invite left it opens the Paywall instead. */
+/**
+ * Fetches its options while it is hidden, so that it works offline.
+ * With no invite left it opens the Paywall, and reappears with its selection after a purchase.
+ */
 export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation('invites');
   const optionsQuery = useInviteOptions(partner.id);
   const hasClash = useCalendarClashes();
   const nowMs = useCurrentTime();
   const [selection, setSelection] = useState<InviteSelection>({});
-  const { isSending, error, sendInvite, clearError } = useSendInvite(onClose);
+  const { isPaywallOpen, openPaywall } = useInvitePaywall(onClose);
+  const { isSending, error, sendInvite, clearError } = useSendInvite({
+    onSubmitted: onClose,
+    onLimitReached: openPaywall,
+  });
   const isLimitReached = useInviteAllowance()?.remainingCount === 0 && !isSending;
 
-  const redirectToPaywall = useEffectEvent(() => {
-    onClose();
-    openInvitePaywall();
-  });
-  useEffect(() => {
-    if (isVisible && isLimitReached) redirectToPaywall();
-  }, [isVisible, isLimitReached]);
+  if (isVisible && isLimitReached && !isPaywallOpen) openPaywall();
 
   const options = optionsQuery.data;
   const choice = options && resolveInviteChoice(options, selection, { nowMs, hasClash });
@@ -40,6 +43,11 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
   function updateSelection(changes: InviteSelection): void {
     clearError();
     setSelection({ ...selection, ...changes });
+  }
+
+  function editAvailability(): void {
+    onClose();
+    router.push('/profile/availability');
   }
 
   function renderFooter({ club, courtId, slotStart }: InviteChoice): ReactElement | null {
@@ -59,7 +67,7 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
 
   return (
     <Sheet
-      isVisible={isVisible && !isLimitReached}
+      isVisible={isVisible && !isLimitReached && !isPaywallOpen}
       onClose={onClose}
       title={t('sheet.title', { name: partner.firstName })}
       subtitle={t(options?.hasSharedSlots === false ? 'sheet.ownTimes' : 'sheet.sharedTimes')}
@@ -69,6 +77,7 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
         <>
           <InviteDatePicker
             dates={choice.dates}
+            timeZone={choice.club.timeZone}
             selectedDate={choice.date?.date}
             onChange={(date) => updateSelection({ date })}
           />
@@ -81,7 +90,12 @@ export function InviteSheet({ partner, isVisible, onClose }: InviteSheetProps): 
               onChange={(slotStart) => updateSelection({ date: choice.date?.date, slotStart })}
             />
           ) : (
-            <Notice tone="premium" icon="calendar" message={t('sheet.noFreeTime')} />
+            <Notice
+              tone="premium"
+              icon="calendar"
+              message={t('sheet.noFreeTime')}
+              action={{ label: t('sheet.editAvailability'), onPress: editAvailability }}
+            />
           )}
           <InviteVenuePicker
             clubs={options.clubs}

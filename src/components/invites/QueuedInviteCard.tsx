@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { QueuedInvite } from '@/api/invites';
+import { inviteRequests, useInviteAllowance, type QueuedInvite } from '@/api/invites';
 import { Button, Card, Notice, Row, Tag } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useErrorText } from '@/i18n/useErrorText';
@@ -9,7 +10,21 @@ import { useIsOffline } from '@/store/connectivity';
 import { removeRequest } from '@/store/offlineQueue';
 
 import { InviteHeadline } from './InviteHeadline';
-import { openInvitePaywall } from './useSendInvite';
+import { INVITE_PAYWALL_HREF } from './useInvitePaywall';
+
+/** For an invite that the daily limit refused: the Paywall or, once the user has invites again, another attempt. */
+function LimitButton({ request: { requestId, path, body, summary } }: { request: QueuedInvite }): ReactElement {
+  const { t } = useTranslation('invites');
+  const isLimitReached = useInviteAllowance()?.remainingCount === 0;
+
+  function resendInvite(): void {
+    void removeRequest(requestId);
+    void inviteRequests.submit({ path, body, summary });
+  }
+
+  if (!isLimitReached) return <Button flex size="sm" label={t('queue.resend')} onPress={resendInvite} />;
+  return <Button flex size="sm" label={t('queue.upgrade')} onPress={() => router.push(INVITE_PAYWALL_HREF)} />;
+}
 
 /** An invite in the offline queue: waiting to be sent, or refused by the server. */
 export function QueuedInviteCard({ request }: { request: QueuedInvite }): ReactElement {
@@ -18,6 +33,7 @@ export function QueuedInviteCard({ request }: { request: QueuedInvite }): ReactE
   const { formatDateTime } = useDateFormat();
   const isOffline = useIsOffline();
   const { requestId, body, summary, refusal } = request;
+  const isOverLimit = refusal?.code === 'invite_limit_reached';
   const discardRequest = (): void => void removeRequest(requestId);
 
   return (
@@ -37,12 +53,10 @@ export function QueuedInviteCard({ request }: { request: QueuedInvite }): ReactE
       />
       {refusal ? (
         <>
-          <Notice tone="danger" message={getErrorText(refusal)} />
+          <Notice tone="danger" message={isOverLimit ? t('queue.overLimit') : getErrorText(refusal)} />
           <Row>
             <Button flex size="sm" variant="secondary" label={t('common:actions.dismiss')} onPress={discardRequest} />
-            {refusal.code === 'invite_limit_reached' && (
-              <Button flex size="sm" label={t('queue.upgrade')} onPress={openInvitePaywall} />
-            )}
+            {isOverLimit && <LimitButton request={request} />}
           </Row>
         </>
       ) : (

@@ -1,10 +1,9 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-/** Leaves earlier options in view, which shows that the row also scrolls backwards. */
-const LEADING_MARGIN = sizes.touchTarget * 3;
+const ITEM_GAP = spacing.sm;
 
 type RadioScrollerProps<Item> = {
   label: string;
@@ -14,7 +13,7 @@ type RadioScrollerProps<Item> = {
   renderItem: (item: Item, isSelected: boolean) => ReactElement;
 };
 
-/** A horizontal row of radios that starts scrolled to the selected one. */
+/** A horizontal row of radios that scrolls a hidden selection into view, as the second item. */
 export function RadioScroller<Item>({
   label,
   items,
@@ -23,9 +22,12 @@ export function RadioScroller<Item>({
   renderItem,
 }: RadioScrollerProps<Item>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  const rowWidth = useWindowDimensions().width;
 
   function scrollToItem({ nativeEvent }: LayoutChangeEvent): void {
-    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEADING_MARGIN), animated: false });
+    const { x, width } = nativeEvent.layout;
+    const previousItemOffset = x - width - ITEM_GAP - spacing.gutter;
+    scrollRef.current?.scrollTo({ x: x + width > rowWidth ? previousItemOffset : 0, animated: false });
   }
 
   return (
@@ -51,5 +53,5 @@ export function RadioScroller<Item>({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.gutter },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { gap: ITEM_GAP, paddingHorizontal: spacing.gutter },
 });

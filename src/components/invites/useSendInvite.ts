@@ -15,12 +15,14 @@ interface InviteSender {
   clearError: () => void;
 }
 
-export function openInvitePaywall(): void {
-  router.push('/paywall?reason=invite_limit');
+interface InviteCallbacks {
+  /** The invite has been sent or queued. */
+  onSubmitted: () => void;
+  onLimitReached: () => void;
 }
 
-/** Sends an invite through the offline queue. `onDone` runs unless the form has an error to show. */
-export function useSendInvite(onDone: () => void): InviteSender {
+/** Sends an invite through the offline queue. A refusal other than the daily limit becomes `error`. */
+export function useSendInvite({ onSubmitted, onLimitReached }: InviteCallbacks): InviteSender {
   const { t } = useTranslation('invites');
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState<Error | null>(null);
@@ -36,14 +38,14 @@ export function useSendInvite(onDone: () => void): InviteSender {
 
   async function submitDraft(draft: InviteDraft): Promise<void> {
     const outcome = await inviteRequests.submit({ path: '/invites', ...draft });
-    if (outcome.status === 'refused') {
-      await removeRequest(outcome.requestId);
-      if (outcome.error.code !== 'invite_limit_reached') throw outcome.error;
-      openInvitePaywall();
-    } else {
+    if (outcome.status !== 'refused') {
       announceInvite(outcome.status, draft.summary.firstName);
+      onSubmitted();
+      return;
     }
-    onDone();
+    await removeRequest(outcome.requestId);
+    if (outcome.error.code !== 'invite_limit_reached') throw outcome.error;
+    onLimitReached();
   }
 
   async function sendInvite(draft: InviteDraft): Promise<void> {

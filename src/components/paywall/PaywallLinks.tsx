@@ -12,13 +12,13 @@ import type { Checkout } from './useCheckout';
 export function PaywallLinks({ checkout }: { checkout?: Checkout }): ReactElement {
   const { t } = useTranslation('paywall');
 
-  function restoreWhenIdle(): void {
+  function restoreIfIdle(): void {
     if (checkout && !checkout.isPurchasing && !checkout.isRestoring) checkout.restorePurchases();
   }
 
   return (
     <Row gap="lg" justify="center" wrap style={styles.links}>
-      {checkout && <TextLink label={t(checkout.isRestoring ? 'restoring' : 'restore')} onPress={restoreWhenIdle} />}
+      {checkout && <TextLink label={t(checkout.isRestoring ? 'restoring' : 'restore')} onPress={restoreIfIdle} />}
       <TextLink role="link" label={t('terms')} onPress={() => router.push('/legal/terms')} />
       <TextLink role="link" label={t('privacy')} onPress={() => router.push('/legal/privacy')} />
     </Row>

@@ -18,7 +18,7 @@ export function AddMemberSheet({ isVisible, onClose }: SheetVisibility): ReactEl
     defaultValues: { code: '' },
   });
 
-  function close(): void {
+  function closeSheet(): void {
     if (addMember.isError) addMember.reset();
     form.clearErrors();
     onClose();
@@ -31,16 +31,16 @@ export function AddMemberSheet({ isVisible, onClose }: SheetVisibility): ReactEl
     showToast({ message: t('addMember.done', { name: firstName }), tone: 'success' });
   }
 
-  const submit = form.handleSubmit(({ code }) => {
+  const submitCode = form.handleSubmit(({ code }) => {
     if (!addMember.isPending) addMember.mutate(code, { onSuccess: handleSuccess });
   });
 
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={close}
+      onClose={closeSheet}
       title={t('addMember.title')}
-      footer={<Button label={t('addMember.submit')} isLoading={addMember.isPending} onPress={submit} />}
+      footer={<Button label={t('addMember.submit')} isLoading={addMember.isPending} onPress={submitCode} />}
     >
       <Text color="textSecondary">{t('addMember.explanation')}</Text>
       <FormTextField
@@ -56,7 +56,7 @@ export function AddMemberSheet({ isVisible, onClose }: SheetVisibility): ReactEl
         autoCorrect={false}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitCode()}
       />
       <ErrorNotice error={addMember.error} />
     </Sheet>

@@ -1,33 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCancelEvent, useClubEvents, type ClubEvent, type EventPeriod } from '@/api/events';
+import { useClubEvents, type ClubEvent, type EventPeriod } from '@/api/events';
 import { refreshPortal } from '@/api/portal';
-import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
-import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
+import { useSheetTarget } from '@/components/forms/useSheetTarget';
 import { Chip, ChipRow, EmptyState, PagedList, SkeletonCards } from '@/components/ui';
 
 import { AdminEventCard } from './AdminEventCard';
+import { CancelEventSheet } from './CancelEventSheet';
 
 const PERIODS: EventPeriod[] = ['upcoming', 'past'];
-
-function CancelEventSheet({ event, ...sheetProps }: { event: ClubEvent } & SheetVisibility): ReactElement {
-  const { t } = useTranslation('portal');
-  const { title, signupCount: count } = event;
-
-  return (
-    <DestructiveSheet
-      {...sheetProps}
-      mutation={useCancelEvent()}
-      targetId={event.id}
-      title={t('cancelEvent.title')}
-      message={count > 0 ? t('cancelEvent.message', { title, count }) : t('cancelEvent.emptyMessage', { title })}
-      confirmLabel={t('cancelEvent.confirm')}
-      cancelLabel={t('cancelEvent.keep')}
-      successMessage={t('cancelEvent.done')}
-    />
-  );
-}
 
 type EventsTabProps = { header: ReactNode; onShowSignups: (eventId: string) => void };
 

@@ -2,30 +2,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { refreshPortal, useMembers, useRemoveMember, type Member } from '@/api/portal';
-import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
-import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
+import { refreshPortal, useMembers, type Member } from '@/api/portal';
+import { useSheetTarget } from '@/components/forms/useSheetTarget';
 import { EmptyState, PagedList, SearchField, SectionLabel, Text, useDebouncedValue } from '@/components/ui';
 import { sizes, spacing } from '@/theme';
 
 import { MemberRow } from './MemberRow';
-
-function RemoveMemberSheet({ member, ...sheetProps }: { member: Member } & SheetVisibility): ReactElement {
-  const { t } = useTranslation('portal');
-  const name = member.firstName;
-
-  return (
-    <DestructiveSheet
-      {...sheetProps}
-      mutation={useRemoveMember()}
-      targetId={member.id}
-      title={t('removeMember.title', { name })}
-      message={t(member.premiumGranted ? 'removeMember.premiumMessage' : 'removeMember.message', { name })}
-      confirmLabel={t('removeMember.confirm')}
-      successMessage={t('removeMember.done', { name })}
-    />
-  );
-}
+import { RemoveMemberSheet } from './RemoveMemberSheet';
 
 function ColumnLabels({ label }: { label: string }): ReactElement {
   const { t } = useTranslation('portal');

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLeaveClub, useMemberships, type Membership } from '@/api/memberships';
-import { DestructiveSheet } from '@/components/forms/DestructiveSheet';
-import { useSheetTarget, type SheetVisibility } from '@/components/forms/useSheetTarget';
+import { useMemberships, type Membership } from '@/api/memberships';
+import { useSheetTarget } from '@/components/forms/useSheetTarget';
 import { ErrorNotice, ListRow, RowGroup, SectionLabel, TextLink } from '@/components/ui';
 
+import { LeaveClubSheet } from './LeaveClubSheet';
 import { MembershipCodeSheet } from './MembershipCodeSheet';
 import { PortalRow } from './PortalRow';
 import { useJoinDate } from './useJoinDate';
@@ -33,28 +33,11 @@ function MembershipRow({ membership, onLeave }: { membership: Membership; onLeav
   );
 }
 
-function LeaveClubSheet({ membership, ...sheetProps }: { membership: Membership } & SheetVisibility): ReactElement {
-  const { t } = useTranslation('portal');
-  const club = membership.club.name;
-
-  return (
-    <DestructiveSheet
-      {...sheetProps}
-      mutation={useLeaveClub()}
-      targetId={membership.club.id}
-      title={t('leave.title', { club })}
-      message={t(membership.premiumGranted ? 'leave.premiumMessage' : 'leave.message')}
-      confirmLabel={t('leave.confirm')}
-      successMessage={t('leave.done', { club })}
-    />
-  );
-}
-
 /** Profile's block of club memberships, with the player's invite code and the way into the club portal. */
 export function MembershipsSection(): ReactElement {
   const { t } = useTranslation('portal');
   const query = useMemberships();
-  const leaving = useSheetTarget<Membership>();
+  const leaveSheet = useSheetTarget<Membership>();
   const [isCodeVisible, setIsCodeVisible] = useState(false);
 
   return (
@@ -63,7 +46,7 @@ export function MembershipsSection(): ReactElement {
       {!query.data && <ErrorNotice error={query.error} onRetry={() => void query.refetch()} />}
       <RowGroup>
         {query.data?.memberships.map((membership) => (
-          <MembershipRow key={membership.club.id} membership={membership} onLeave={() => leaving.open(membership)} />
+          <MembershipRow key={membership.club.id} membership={membership} onLeave={() => leaveSheet.open(membership)} />
         ))}
         <ListRow
           icon="key"
@@ -75,7 +58,7 @@ export function MembershipsSection(): ReactElement {
         <PortalRow />
       </RowGroup>
       <MembershipCodeSheet query={query} isVisible={isCodeVisible} onClose={() => setIsCodeVisible(false)} />
-      {leaving.target && <LeaveClubSheet membership={leaving.target} {...leaving.sheetProps} />}
+      {leaveSheet.target && <LeaveClubSheet membership={leaveSheet.target} {...leaveSheet.sheetProps} />}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { extractTypedDigit } from '@/lib/resultForm';
 import { borderWidths, colors, maxFontScales } from '@/theme';
 
-import { cellStyles } from './ScoreTable';
+import { cellStyles } from './cellStyles';
 
 type GameCountInputProps = {
   label: string;
@@ -16,6 +17,7 @@ type GameCountInputProps = {
 };
 
 export function GameCountInput({ label, value, onChange, isWinner, hasError, ref }: GameCountInputProps): ReactElement {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -27,6 +29,8 @@ export function GameCountInput({ label, value, onChange, isWinner, hasError, ref
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       keyboardType="number-pad"
+      // The iOS number pad has no return key. This label adds a toolbar that dismisses it.
+      inputAccessoryViewButtonLabel={t('actions.done')}
       // One more than a cell holds, so that a new digit can replace the old one.
       maxLength={2}
       selectTextOnFocus

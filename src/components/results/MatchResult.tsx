@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueuedResult, useSubmitResult, type Match } from '@/api/results';
+import { useSubmitResult, type Match } from '@/api/results';
 import { BottomBar, Button, Screen } from '@/components/ui';
 
 import { MatchStatus } from './MatchStatus';
@@ -10,14 +10,14 @@ import { QueuedResultStatus } from './QueuedResultStatus';
 import { ResultConfirmation } from './ResultConfirmation';
 import { ResultForm } from './ResultForm';
 import { useMatchText } from './useMatchText';
+import { useResultRequest } from './useResultRequest';
 
 export function MatchResult({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation('results');
   const { getMatchSummary } = useMatchText();
   const submission = useSubmitResult(match);
-  const storedRequest = useQueuedResult(match.inviteId);
-  // A request is also in the queue while its first attempt is in flight.
-  const queuedRequest = submission.isPending ? undefined : storedRequest;
+  const { queuedRequest, wasDelivered } = useResultRequest(match, submission.isPending);
+  const savedMatch = wasDelivered && match.state === 'rated' ? match : submission.data;
   const { state } = match;
 
   if (state === 'open' && !queuedRequest) {
@@ -38,7 +38,7 @@ export function MatchResult({ match }: { match: Match }): ReactElement {
     >
       {queuedRequest && <QueuedResultStatus request={queuedRequest} />}
       {!queuedRequest && state !== 'open' && <MatchStatus match={match} state={state} />}
-      {submission.data && <ResultConfirmation match={submission.data} />}
+      {savedMatch && <ResultConfirmation match={savedMatch} />}
     </Screen>
   );
 }

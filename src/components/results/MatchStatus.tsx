@@ -28,7 +28,12 @@ export function MatchStatus({ match, state }: MatchStatusProps): ReactElement {
 
   return (
     <>
-      <Notice tone="premium" icon={STATE_ICONS[state]} title={title} message={message} />
+      <Notice
+        tone={state === 'rated' ? 'primary' : 'neutral'}
+        icon={STATE_ICONS[state]}
+        title={title}
+        message={message}
+      />
       <ScoreCard sets={result.sets} />
       <SectionLabel label={t('terms.heading')} />
       <Card>

@@ -6,8 +6,9 @@ import type { ScoreCell } from '@/lib/resultForm';
 import type { SetScore } from '@/lib/sets';
 import { maxFontScales } from '@/theme';
 
+import { cellStyles } from './cellStyles';
 import { OutcomeNotice } from './OutcomeNotice';
-import { cellStyles, ScoreTable } from './ScoreTable';
+import { ScoreTable } from './ScoreTable';
 
 /** A result that can no longer be edited. */
 export function ScoreCard({ sets, caption }: { sets: SetScore[]; caption?: string }): ReactElement {

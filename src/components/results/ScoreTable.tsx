@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, Stack, Text } from '@/components/ui';
 import { TEAMS, type ScoreCell } from '@/lib/resultForm';
-import { borderWidths, colors, maxFontScales, radii, sizes, typography } from '@/theme';
+import { maxFontScales, sizes } from '@/theme';
 
 type ScoreTableProps = { setCount: number; renderCell: (cell: ScoreCell, label: string) => ReactElement };
 
@@ -44,23 +44,4 @@ export function ScoreTable({ setCount, renderCell }: ScoreTableProps): ReactElem
 const styles = StyleSheet.create({
   teamLabel: { height: sizes.tile, justifyContent: 'center' },
   column: { width: '19.5%' },
-});
-
-export const cellStyles = StyleSheet.create({
-  frame: {
-    height: sizes.tile,
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
-    backgroundColor: colors.field,
-  },
-  winnerFrame: { borderColor: colors.primary, backgroundColor: colors.primary },
-  digit: {
-    fontFamily: typography.title.fontFamily,
-    fontSize: typography.title.fontSize,
-    textAlign: 'center',
-    color: colors.text,
-  },
-  winnerDigit: { color: colors.onPrimary },
 });

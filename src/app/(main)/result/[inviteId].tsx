@@ -3,20 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatch } from '@/api/results';
+import { QueryScreen } from '@/components/forms/QueryScreen';
 import { MatchResult } from '@/components/results/MatchResult';
-import { QueryView, Screen, SkeletonCards } from '@/components/ui';
 
 export default function ResultScreen(): ReactElement {
   const { t } = useTranslation('results');
   const { inviteId } = useLocalSearchParams<{ inviteId: string }>();
   const query = useMatch(inviteId);
-  if (query.data) return <MatchResult key={inviteId} match={query.data} />;
 
   return (
-    <Screen title={t('statusTitle')}>
-      <QueryView query={query} skeleton={<SkeletonCards count={2} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={t('statusTitle')} query={query}>
+      {(match) => <MatchResult key={inviteId} match={match} />}
+    </QueryScreen>
   );
 }

@@ -3,32 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Invite } from '@/api/invites';
-import { Button, Card, IconButton, ScoreRing } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 
 import { ChatPreviewRow } from './ChatPreviewRow';
 import { InviteHeadline } from './InviteHeadline';
+import { InviteMenuButton } from './InviteMenuButton';
 import { InviteStatusTag } from './InviteStatusTag';
-import { PendingInviteBody } from './PendingInviteBody';
 import type { InviteInteractions } from './useInviteInteractions';
 import { useMatchLabels } from './useMatchLabels';
 
-type InviteCardProps = { invite: Invite; nowMs: number; hasClash: boolean; interactions: InviteInteractions };
+type AnsweredInviteCardProps = { invite: Invite; nowMs: number; interactions: InviteInteractions };
 
-export function InviteCard({ invite, nowMs, hasClash, interactions }: InviteCardProps): ReactElement {
+/** An invite in any status but pending. */
+export function AnsweredInviteCard({ invite, nowMs, interactions }: AnsweredInviteCardProps): ReactElement {
   const { t } = useTranslation('invites');
   const labels = useMatchLabels(invite);
-  const { compatibility, chatPreview } = invite;
-  const isPending = invite.phase === 'pending';
+  const { chatPreview } = invite;
   const hasChat = invite.status !== 'cancelled' || !!chatPreview?.lastMessage;
-
-  const menuButton = invite.partner && (
-    <IconButton
-      icon="ellipsis-horizontal"
-      variant="field"
-      label={t('menu.open', { name: labels.name })}
-      onPress={() => interactions.openOverlay(invite, 'menu')}
-    />
-  );
 
   return (
     <Card testID="invite-card">
@@ -37,11 +28,8 @@ export function InviteCard({ invite, nowMs, hasClash, interactions }: InviteCard
         partnerId={invite.partnerId}
         isDeleted={!invite.partner}
         tag={<InviteStatusTag invite={invite} nowMs={nowMs} />}
-        trailing={isPending ? compatibility && <ScoreRing size="sm" score={compatibility.score} /> : menuButton}
+        trailing={<InviteMenuButton invite={invite} interactions={interactions} />}
       />
-      {isPending && (
-        <PendingInviteBody invite={invite} interactions={interactions} hasClash={hasClash} menuButton={menuButton} />
-      )}
       {chatPreview && hasChat && <ChatPreviewRow inviteId={invite.id} name={labels.name} preview={chatPreview} />}
       {invite.phase === 'awaiting_result' && (
         <Button

@@ -1,11 +1,6 @@
 import { invalidateResources } from './queryClient';
 import type { Resource } from './types';
 
-export const CURSOR_PAGING = {
-  initialPageParam: null as string | null,
-  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
-};
-
 interface RefreshCallbacks {
   onSuccess: () => Promise<void>;
   onError: () => void;
