@@ -9,11 +9,11 @@ import { invalidateResources } from './queryClient';
 import { defineRequestKind } from './queuedRequests';
 import type { Resource, Schemas } from './types';
 
-export type SubscriptionStatus = Schemas['SubscriptionStatus'];
+type SubscriptionStatus = Schemas['SubscriptionStatus'];
 
 /** `unconfirmed`: the store took the payment, and the receipt stays in the offline queue. */
-export type PurchaseStatus = 'activated' | 'cancelled' | 'unconfirmed';
-export type RestoreStatus = 'activated' | 'nothingToRestore';
+type PurchaseStatus = 'activated' | 'cancelled' | 'unconfirmed';
+type RestoreStatus = 'activated' | 'nothingToRestore';
 
 const PLAN_RESOURCES: Resource[] = ['me', 'suggestions', 'partners', 'invites', 'history'];
 

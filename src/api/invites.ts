@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { advanceInvite } from '@/lib/inviteTimeline';
 import { moment } from '@/lib/moment';
 import type { QueuedRequest } from '@/store/offlineQueue';
 
@@ -90,7 +91,8 @@ export function useInvites(direction: InviteDirection): UseInfiniteQueryResult<I
 export function useInvite(inviteId: string): UseQueryResult<Invite> {
   return useQuery({
     queryKey: ['invites', 'detail', inviteId],
-    queryFn: async () => (await apiClient.get<Invite>(`/invites/${inviteId}`)).data,
+    queryFn: async () => (await apiClient.get<Invite>(`/invites/${encodeURIComponent(inviteId)}`)).data,
+    select: (invite) => advanceInvite(invite, Date.now()),
   });
 }
 

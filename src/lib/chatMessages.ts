@@ -2,7 +2,7 @@ import { moment } from './moment';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-export type DeliveryStatus = 'sending' | 'sent' | 'failed';
+type DeliveryStatus = 'sending' | 'sent' | 'failed';
 
 /** A stored message, or one of the outbox, which has a `status`. */
 interface DisplayedMessage {

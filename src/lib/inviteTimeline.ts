@@ -5,7 +5,7 @@ type Invite = Schemas['Invite'];
 const PHASES: Invite['phase'][] = ['pending', 'upcoming', 'awaiting_result', 'closed'];
 
 /** Applies the changes that time alone makes, so that an invite that was fetched earlier is still shown correctly. */
-function advanceInvite(invite: Invite, nowMs: number): Invite {
+export function advanceInvite(invite: Invite, nowMs: number): Invite {
   if (invite.phase === 'pending' && Date.parse(invite.expiresAt) <= nowMs) {
     return { ...invite, status: 'expired', phase: 'closed', compatibility: null };
   }

@@ -5,12 +5,12 @@ export const TEAMS = ['us', 'them'] as const;
 const MAX_SET_COUNT = 3;
 
 export type RatingTag = (typeof RATING_TAGS)[number];
-export type Team = (typeof TEAMS)[number];
+type Team = (typeof TEAMS)[number];
 
 /** The typed game counts of one set: a digit each, or the empty string. */
 export type SetInput = Record<Team, string>;
 export type ScoreCell = { setIndex: number; team: Team };
-export type SetsError = { setIndex: number; code: SetViolation | 'incomplete' };
+type SetsError = { setIndex: number; code: SetViolation | 'incomplete' };
 
 export interface ResultFormValues {
   sets: SetInput[];

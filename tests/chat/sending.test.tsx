@@ -6,14 +6,20 @@ import { endSession } from '@/store/session';
 
 import { createChatServer, getMessageTexts, mockInvite, renderChat, sendText } from './renderChat';
 
-it('sends the trimmed text, clears the input and shows the message as sent', async () => {
-  const server = createChatServer(['Hi']);
-  await renderChat(server);
+it('shows the trimmed text as sent', async () => {
+  await renderChat(createChatServer(['Hi']));
 
   await sendText('  See you there ');
 
-  expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
+  await screen.findByText(/· Sent$/);
   expect(getMessageTexts()).toEqual(['Hi', 'See you there']);
+});
+
+it('clears the input on Send', async () => {
+  await renderChat(createChatServer());
+
+  await sendText('Hello');
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
@@ -41,13 +47,23 @@ it('shows a message once when it is resent after a lost confirmation', async () 
   expect(getMessageTexts()).toEqual(['Hello']);
 });
 
-it('keeps a refused message after leaving the screen, and sends it on Retry', async () => {
+it('keeps a refused message after leaving the screen', async () => {
   const server = createChatServer();
   const { setScreenOpen } = await renderChat(server);
   server.refusalCode = 'rate_limited';
   await sendText('Hello');
+
   setScreenOpen(false);
   setScreenOpen(true);
+
+  expect(await screen.findByLabelText('You: Hello')).toBeOnTheScreen();
+});
+
+it('sends a refused message on Retry', async () => {
+  const server = createChatServer();
+  await renderChat(server);
+  server.refusalCode = 'rate_limited';
+  await sendText('Hello');
   await screen.findByText('Not sent. Wait a minute before sending more.');
   server.refusalCode = null;
 

@@ -36,6 +36,15 @@ it.each([
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
+it('shows a pending invite as expired once expiresAt has passed', async () => {
+  const server = createChatServer();
+  mockInvite({ status: 'pending', phase: 'pending', chatId: null, expiresAt: '2025-03-02T18:30:00.000Z' });
+
+  await renderChat(server);
+
+  expect(await screen.findByText('This invite expired')).toBeOnTheScreen();
+});
+
 it('opens when the socket reports that the invite was accepted', async () => {
   const server = createChatServer();
   mockInvite({ status: 'pending', phase: 'pending', chatId: null });

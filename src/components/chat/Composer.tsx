@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: sizes.touchTarget * 3,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm + spacing.xxs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: borderWidths.thin,
