@@ -21,6 +21,7 @@ function createLocale({ location, calendar }: typeof en): { ios: Record<string, 
 }
 
 const locales = { en: createLocale(en), es: createLocale(es), fr: createLocale(fr) };
+const mapKeys = { ios: process.env.GOOGLE_MAPS_IOS_API_KEY, android: process.env.GOOGLE_MAPS_ANDROID_API_KEY };
 
 const config: ExpoConfig = {
   name: 'Dupla',
@@ -33,6 +34,7 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
   locales,
+  extra: { isMapKeyMissing: { ios: !mapKeys.ios, android: !mapKeys.android } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
@@ -72,13 +74,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-calendar', { calendarPermission: en.calendar, remindersPermission: false }],
-    [
-      'react-native-maps',
-      {
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-      },
-    ],
+    ['react-native-maps', { iosGoogleMapsApiKey: mapKeys.ios, androidGoogleMapsApiKey: mapKeys.android }],
   ],
 };
 

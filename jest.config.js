@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -12,6 +14,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Each worker holds its own copy of React Native in memory.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
@@ -10,7 +12,8 @@ const SCENE_OPTIONS = { isSeeded: true, deviceScaleFactor: 2 };
 
 export default defineConfig<object, WorkerOptions>({
   globalSetup: './e2e/support/buildBrowserBundle.ts',
-  workers: 1,
+  // Each worker runs a browser and an API, which together keep two cores busy.
+  workers: Math.min(Math.ceil(availableParallelism() / 2), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

@@ -11,9 +11,17 @@ import { useFakeSettings } from './settings';
 // iOS supplies the label of the real button.
 const LABELS: Record<string, string> = { es: 'Continuar con Apple', fr: 'Continuer avec Apple' };
 
-function FakeAppleButton(props: AppleButtonProps): ReactElement {
+function FakeAppleButton({ onPress, style }: AppleButtonProps): ReactElement {
   const { i18n } = useTranslation();
-  return <Button {...props} variant="dark" icon="logo-apple" label={LABELS[i18n.language] ?? 'Continue with Apple'} />;
+  return (
+    <Button
+      variant="onPrimary"
+      icon="logo-apple"
+      label={LABELS[i18n.language] ?? 'Continue with Apple'}
+      onPress={onPress}
+      style={[{ backgroundColor: 'black' }, style]}
+    />
+  );
 }
 
 /** Signs in with an identity token that the dev server signs with its local keys. */

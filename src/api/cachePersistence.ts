@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
+import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -12,7 +12,7 @@ import { getSessionToken } from '@/store/session';
 
 import { CACHE_MAX_AGE_MS, queryClient } from './queryClient';
 
-const WRITE_THROTTLE_MS = 250;
+const WRITE_THROTTLE_MS = 1_000;
 // Android cannot read back an AsyncStorage value of more than about 2 MB.
 const MAX_STORED_LENGTH = 1_000_000;
 
@@ -44,6 +44,11 @@ function shouldDehydrateQuery(query: Query): boolean {
   return query.state.data !== undefined && query.queryKey[0] !== 'clubs';
 }
 
+function isStoredDataChange(event: QueryCacheNotifyEvent): boolean {
+  const isDataChange = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+  return isDataChange && shouldDehydrateQuery(event.query);
+}
+
 export async function restoreQueryCache(): Promise<void> {
   await persistQueryClientRestore({ queryClient, persister, buster: getCacheBuster(), maxAge: CACHE_MAX_AGE_MS });
   await queryClient.invalidateQueries({ refetchType: 'none' });
@@ -52,7 +57,7 @@ export async function restoreQueryCache(): Promise<void> {
 /** Writes the cache to storage whenever its data changes. Returns the function that stops doing so. */
 export function startCachePersistence(): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' && event.type !== 'removed') return;
+    if (!isStoredDataChange(event)) return;
     void persistQueryClientSave({
       queryClient,
       persister,

@@ -57,12 +57,6 @@ function getCalendarDate(value: DateInput, timeZone: string): Moment {
   return moment.utc(moment.tz(value, timeZone).format(CALENDAR_DATE_FORMAT));
 }
 
-function getTimeOptions(uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
-  if (uses24HourClock === null) return { hour: 'numeric', minute: '2-digit' };
-  if (uses24HourClock) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
-  return { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
-}
-
 // Constructing an Intl.DateTimeFormat is slow on Hermes, and every list row formats a date.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
@@ -73,6 +67,12 @@ function getFormatter(localeTag: string, options: Intl.DateTimeFormatOptions): I
   return formatter;
 }
 
+function getTimeOptions(localeTag: string, uses24HourClock: boolean | null): Intl.DateTimeFormatOptions {
+  const is24Hour = uses24HourClock ?? !getFormatter(localeTag, { hour: 'numeric' }).resolvedOptions().hour12;
+  if (is24Hour) return { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+  return { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+}
+
 export function createDateFormat({ localeTag, uses24HourClock, deviceTimeZone, t }: DateFormatOptions): DateFormat {
   function createFormatDate(options: Intl.DateTimeFormatOptions): FormatDate {
     // moment applies the zone and Intl prints the resulting wall clock, so one set of zone rules decides both.
@@ -80,7 +80,7 @@ export function createDateFormat({ localeTag, uses24HourClock, deviceTimeZone, t
       getFormatter(localeTag, { ...options, timeZone: 'UTC' }).format(moment.tz(value, timeZone).utc(true).toDate());
   }
 
-  const formatTime = createFormatDate(getTimeOptions(uses24HourClock));
+  const formatTime = createFormatDate(getTimeOptions(localeTag, uses24HourClock));
   const formatDate = createFormatDate({ weekday: 'short', day: 'numeric', month: 'short' });
 
   function formatRelativeDate(value: DateInput, timeZone = deviceTimeZone): string {

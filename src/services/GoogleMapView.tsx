@@ -5,7 +5,7 @@ import { colors } from '@/theme';
 
 import type { Coordinates, MapViewProps } from './types';
 
-const INITIAL_SPAN_DEGREES = 0.12;
+const CITY_SPAN_DEGREES = 0.12;
 // react-native-maps reports loaded tiles but has no event for failed ones.
 const TILE_TIMEOUT_MS = 15_000;
 
@@ -15,6 +15,7 @@ function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
 
 export function GoogleMapView({
   center,
+  initialSpanDegrees = CITY_SPAN_DEGREES,
   markers,
   onMarkerPress,
   onPress,
@@ -42,7 +43,7 @@ export function GoogleMapView({
       {...viewProps}
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      initialRegion={{ latitude, longitude, latitudeDelta: INITIAL_SPAN_DEGREES, longitudeDelta: INITIAL_SPAN_DEGREES }}
+      initialRegion={{ latitude, longitude, latitudeDelta: initialSpanDegrees, longitudeDelta: initialSpanDegrees }}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapLoaded={() => setAreTilesLoaded(true)}

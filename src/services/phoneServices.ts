@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { appleSignIn } from './appleSignIn';
 import { unavailableBilling } from './billing';
@@ -9,9 +11,11 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { unavailablePush } from './push';
 import { sharing } from './sharing';
 import type { Services } from './types';
+import { UnavailableMapView } from './UnavailableMapView';
 import { openWebSocket } from './webSocket';
 
 export function createPhoneServices(apiUrl: string): Services {
+  const isMapKeyMissing = Constants.expoConfig?.extra?.isMapKeyMissing?.[Platform.OS];
   return {
     apiUrl,
     billing: unavailableBilling,
@@ -22,7 +26,7 @@ export function createPhoneServices(apiUrl: string): Services {
     sharing,
     openSettings,
     createSocket: (options) => openWebSocket(apiUrl, options),
-    MapView: GoogleMapView,
+    MapView: isMapKeyMissing ? UnavailableMapView : GoogleMapView,
     DateTimePicker: NativeDateTimePicker,
   };
 }

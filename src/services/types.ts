@@ -114,6 +114,8 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /** The map moves here whenever the value changes. */
   center: Coordinates;
+  /** The height and width of the first view. The default shows a city. */
+  initialSpanDegrees?: number;
   markers: MapMarker[];
   onMarkerPress?: (markerId: string) => void;
   onPress?: (coordinates: Coordinates) => void;

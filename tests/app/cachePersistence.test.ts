@@ -59,3 +59,14 @@ it('leaves out a query that is too large to read back on Android', async () => {
       .map(({ queryKey }) => queryKey),
   ).toEqual([['suggestions']]);
 });
+
+it('stores the removal of a query', async () => {
+  const stopPersistence = startCachePersistence();
+  queryClient.setQueryData(['suggestions'], 'Marta');
+  await waitFor(async () => expect(await AsyncStorage.getItem('dupla.cache')).toContain('Marta'));
+
+  queryClient.clear();
+
+  await waitFor(async () => expect(await AsyncStorage.getItem('dupla.cache')).not.toContain('Marta'));
+  stopPersistence();
+});

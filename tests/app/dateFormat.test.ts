@@ -23,6 +23,10 @@ it.each([
   expect(text.replace(/\s/g, ' ')).toBe(expected);
 });
 
+it.each(['en-GB', 'es-ES', 'fr-FR'])('pads a morning hour in %s', (localeTag) => {
+  expect(createFormat({ localeTag }).formatTime('2027-01-14T08:12:00Z')).toBe('09:12');
+});
+
 it.each([
   ['en-GB', 'Thu 14 Jan'],
   ['es-ES', 'jue, 14 ene'],

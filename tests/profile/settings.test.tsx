@@ -30,6 +30,15 @@ it('turns notifications off', async () => {
   );
 });
 
+it('says that push is off when notifications are turned on without the permission', async () => {
+  mockApi('PATCH /me/settings', buildMe());
+  renderSettings({ me: buildMe({ notificationsEnabled: false }), fakes: { push: 'denied' } });
+
+  pressSwitch('Notifications');
+
+  expect(await screen.findByText('Push is off on this phone')).toBeOnTheScreen();
+});
+
 it('stores the position when location is turned on', async () => {
   mockApi('PUT /me/location', buildMe({ profile: { homeLat: 40.417, homeLon: -3.704 } }));
   renderSettings();

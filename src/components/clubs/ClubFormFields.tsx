@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components/ui';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { CITY_MAX_LENGTH, CLUB_NAME_MAX_LENGTH, type ClubForm } from '@/lib/clubForm';
 import type { Coordinates } from '@/services/types';
 
@@ -12,26 +12,25 @@ type ClubFormFieldsProps = { control: Control<ClubForm>; knownPosition: Coordina
 
 export function ClubFormFields({ control, knownPosition }: ClubFormFieldsProps): ReactElement {
   const { t } = useTranslation('onboarding');
-  const name = useController({ control, name: 'name' });
-  const city = useController({ control, name: 'city' });
+  const city = useWatch({ control, name: 'city' });
   const position = useController({ control, name: 'position' });
 
   return (
     <>
-      <TextField
+      <FormTextField
+        control={control}
+        name="name"
         label={t('addClub.name')}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
-        error={name.fieldState.error && t('addClub.nameError')}
+        errorText={t('addClub.nameError')}
         maxLength={CLUB_NAME_MAX_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="city"
         label={t('addClub.city')}
-        value={city.field.value}
-        onChangeText={city.field.onChange}
-        error={city.fieldState.error && t('addClub.cityError')}
+        errorText={t('addClub.cityError')}
         maxLength={CITY_MAX_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
@@ -40,7 +39,7 @@ export function ClubFormFields({ control, knownPosition }: ClubFormFieldsProps):
         value={position.field.value}
         onChange={position.field.onChange}
         error={position.fieldState.error && t('addClub.positionError')}
-        city={city.field.value}
+        city={city}
         knownPosition={knownPosition}
       />
     </>

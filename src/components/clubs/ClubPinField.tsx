@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useClubs } from '@/api/clubs';
 import { Button, FieldError, IconText, Row, SectionLabel, Stack, useDebouncedValue } from '@/components/ui';
+import { useDeviceTimeZone } from '@/i18n/useDateFormat';
+import { getTimeZoneArea } from '@/lib/mapArea';
 import type { Coordinates } from '@/services/types';
 
 import { ClubMap } from './ClubMap';
 import { PositionNotice } from './PositionNotice';
 import { usePositionRequest } from './usePositionRequest';
-
-/** Madrid: where the map opens when nothing is known about the user's whereabouts. */
-const FALLBACK_CENTER = { lat: 40.417, lon: -3.704 };
 
 type ClubPinFieldProps = {
   value: Coordinates | undefined;
@@ -25,6 +24,9 @@ export function ClubPinField({ value, onChange, error, city, knownPosition }: Cl
   const [isMapOpen, setIsMapOpen] = useState(false);
   const { status, requestPosition } = usePositionRequest(onChange);
   const clubInCity = useClubs(useDebouncedValue(isMapOpen ? city.trim() : ''), null).data?.[0];
+  const timeZoneArea = getTimeZoneArea(useDeviceTimeZone());
+  const cityCenter = clubInCity ?? knownPosition;
+  const isCityKnown = cityCenter !== null || status === 'granted';
 
   return (
     <Stack gap="sm">
@@ -57,9 +59,12 @@ export function ClubPinField({ value, onChange, error, city, knownPosition }: Cl
       {isMapOpen && !value && <IconText icon="hand-left" text={t('addClub.mapLabel')} />}
       {isMapOpen && (
         <ClubMap
+          // A new key applies the new initial span.
+          key={String(isCityKnown)}
           accessibilityLabel={t('addClub.mapLabel')}
           alternative={t('addClub.atClubInstead')}
-          center={value ?? clubInCity ?? knownPosition ?? FALLBACK_CENTER}
+          center={value ?? cityCenter ?? timeZoneArea.center}
+          initialSpanDegrees={isCityKnown ? undefined : timeZoneArea.spanDegrees}
           markers={value ? [{ id: 'pin', title: t('addClub.position'), isSelected: true, ...value }] : []}
           onPress={onChange}
         />

@@ -33,7 +33,7 @@ export function FilterField({ name, draft: { values, updateValues } }: FilterFie
     case 'distance':
       return (
         <DistanceField
-          label={null}
+          hasLabel={false}
           value={values.maxDistanceKm}
           onChange={(maxDistanceKm) => updateValues({ maxDistanceKm })}
         />

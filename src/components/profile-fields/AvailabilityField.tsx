@@ -26,12 +26,7 @@ function DayPartHeader({ dayPart }: { dayPart: DayPart }): ReactElement {
   );
 }
 
-export function AvailabilityField({
-  value = [],
-  onChange,
-  error,
-  label = null,
-}: FieldProps<AvailabilitySlot[]>): ReactElement {
+export function AvailabilityField({ value = [], onChange, error }: FieldProps<AvailabilitySlot[]>): ReactElement {
   const { t } = useTranslation('player');
   const { getSlotLabel } = usePlayerLabels();
 
@@ -54,7 +49,7 @@ export function AvailabilityField({
   }
 
   return (
-    <FieldGroup label={label} error={error}>
+    <FieldGroup error={error}>
       <Card gap="sm">
         <Row align="flex-start">
           <View style={styles.weekday} />

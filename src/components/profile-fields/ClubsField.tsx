@@ -22,14 +22,7 @@ type ClubsFieldProps = FieldProps<Club[]> & {
   onPositionChange: (position: Coordinates) => void;
 };
 
-export function ClubsField({
-  value = [],
-  onChange,
-  error,
-  label = null,
-  position,
-  onPositionChange,
-}: ClubsFieldProps): ReactElement {
+export function ClubsField({ value = [], onChange, error, position, onPositionChange }: ClubsFieldProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const [isMapOpen, setIsMapOpen] = useState(false);
   const [isAddingClub, setIsAddingClub] = useState(false);
@@ -63,7 +56,7 @@ export function ClubsField({
   }
 
   return (
-    <FieldGroup label={label} error={error}>
+    <FieldGroup error={error}>
       <SearchField label={t('clubs.search')} value={search.searchText} onChangeText={search.setSearchText} />
       <Row>
         <Button

@@ -6,7 +6,7 @@ import { COMMUNICATION_PREFERENCES, type Communication } from '@/lib/playerAttri
 
 import { FieldGroup, type FieldProps } from './FieldGroup';
 
-export function CommunicationField({ value, onChange, error, label }: FieldProps<Communication>): ReactElement {
+export function CommunicationField({ value, onChange, error }: FieldProps<Communication>): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
   const options = COMMUNICATION_PREFERENCES.map((preference) => ({
     value: preference,
@@ -14,7 +14,7 @@ export function CommunicationField({ value, onChange, error, label }: FieldProps
   }));
 
   return (
-    <FieldGroup label={label === undefined ? t('communication.label') : label} error={error}>
+    <FieldGroup label={t('communication.label')} error={error}>
       <SegmentedControl label={t('communication.label')} options={options} value={value} onChange={onChange} />
     </FieldGroup>
   );

@@ -6,12 +6,18 @@ import { DISTANCE_KM } from '@/lib/profileForm';
 
 import { FieldGroup, type FieldProps } from './FieldGroup';
 
-export function DistanceField({ value = DISTANCE_KM.default, onChange, label }: FieldProps<number>): ReactElement {
+type DistanceFieldProps = FieldProps<number> & { hasLabel?: boolean };
+
+export function DistanceField({
+  value = DISTANCE_KM.default,
+  onChange,
+  hasLabel = true,
+}: DistanceFieldProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
   const valueText = t('player:distanceKm', { distance: value });
 
   return (
-    <FieldGroup label={label === undefined ? t('distance.label') : label}>
+    <FieldGroup label={hasLabel ? t('distance.label') : undefined}>
       <Card gap="sm">
         <Row>
           <Stack flex>

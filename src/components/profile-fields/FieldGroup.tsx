@@ -7,16 +7,14 @@ export type FieldProps<Value> = {
   value: Value | undefined;
   onChange: (value: Value) => void;
   error?: string;
-  /** Replaces the default label. `null` hides it, for a field that the screen's title already names. */
-  label?: string | null;
 };
 
-type FieldGroupProps = { label: string | null; error?: string; children: ReactNode };
+type FieldGroupProps = { label?: string; error?: string; children: ReactNode };
 
 export function FieldGroup({ label, error, children }: FieldGroupProps): ReactElement {
   return (
     <Stack gap="sm">
-      {label !== null && <SectionLabel label={label} />}
+      {!!label && <SectionLabel label={label} />}
       <FieldError message={error} />
       {children}
     </Stack>

@@ -6,12 +6,14 @@ import { LEVELS, type Level } from '@/lib/playerAttributes';
 
 import { FieldGroup, type FieldProps } from './FieldGroup';
 
-export function LevelField({ value, onChange, error, label }: FieldProps<Level>): ReactElement {
+type LevelFieldProps = FieldProps<Level> & { hasLabel?: boolean };
+
+export function LevelField({ value, onChange, error, hasLabel = true }: LevelFieldProps): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
   const { getLevelLabel } = usePlayerLabels();
 
   return (
-    <FieldGroup label={label === undefined ? t('level.label') : label} error={error}>
+    <FieldGroup label={hasLabel ? t('level.label') : undefined} error={error}>
       <Stack role="radiogroup" aria-label={t('level.label')} gap="sm">
         {LEVELS.map((level) => (
           <OptionCard

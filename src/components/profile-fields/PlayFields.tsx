@@ -15,7 +15,7 @@ export function PlayFields(): ReactElement {
 
   return (
     <>
-      <StyleField {...style} label={null} />
+      <StyleField {...style} />
       <SideField {...side} />
       <CoachingField {...coaching} />
       <CommunicationField {...communication} />

@@ -8,11 +8,11 @@ import { spacing } from '@/theme';
 
 import { FieldGroup, type FieldProps } from './FieldGroup';
 
-export function SideField({ value, onChange, error, label }: FieldProps<Side>): ReactElement {
+export function SideField({ value, onChange, error }: FieldProps<Side>): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
 
   return (
-    <FieldGroup label={label === undefined ? t('side.label') : label} error={error}>
+    <FieldGroup label={t('side.label')} error={error}>
       <Row role="radiogroup" aria-label={t('side.label')} align="stretch">
         {SIDES.map((side) => (
           <SelectableCard key={side} isSelected={side === value} onPress={() => onChange(side)} style={styles.option}>

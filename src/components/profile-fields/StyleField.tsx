@@ -14,11 +14,11 @@ const STYLE_ICONS: Record<Style, IconName> = {
 };
 const STYLE_ROWS = [STYLES.slice(0, 2), STYLES.slice(2)];
 
-export function StyleField({ value, onChange, error, label }: FieldProps<Style>): ReactElement {
+export function StyleField({ value, onChange, error }: FieldProps<Style>): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
 
   return (
-    <FieldGroup label={label === undefined ? t('style.label') : label} error={error}>
+    <FieldGroup error={error}>
       <Stack role="radiogroup" aria-label={t('style.label')} gap="sm">
         {STYLE_ROWS.map((row) => (
           <Row key={row[0]} align="stretch">

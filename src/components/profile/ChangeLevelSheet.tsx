@@ -53,7 +53,7 @@ export function ChangeLevelSheet({ isVisible, onClose, level, levelRating }: Cha
       subtitle={t('level.hint')}
       footer={confirmation}
     >
-      <LevelField label={null} value={pickedLevel ?? level} onChange={setPickedLevel} />
+      <LevelField hasLabel={false} value={pickedLevel ?? level} onChange={setPickedLevel} />
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveProfile } from '@/api/profile';
-import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { BottomBar, Button, ErrorNotice, navigateBack, Screen, showToast } from '@/components/ui';
+import { EditorScreen } from '@/components/forms/EditorScreen';
 import { useDeviceTimeZone } from '@/i18n/useDateFormat';
 import { convertFormToProfileInput, profileFormSchema, type ProfileForm } from '@/lib/profileForm';
 
@@ -33,26 +32,17 @@ function EditorForm({ player, title, children }: ProfileEditorProps & { player: 
   });
   const submitForm = form.handleSubmit((values) => saveProfile.mutate(convertFormToProfileInput(values, timeZone)));
 
-  // In an effect, so that DiscardGuard has seen the save before the screen closes.
-  useEffect(() => {
-    if (!saveProfile.isSuccess) return;
-    showToast({ tone: 'success', message: t('sections.saved') });
-    navigateBack();
-  }, [saveProfile.isSuccess, t]);
-
   return (
-    <Screen
+    <EditorScreen
       title={title}
-      footer={
-        <BottomBar>
-          <ErrorNotice error={saveProfile.error} onRetry={submitForm} />
-          <Button label={t('common:actions.save')} isLoading={saveProfile.isPending} onPress={submitForm} />
-        </BottomBar>
-      }
+      submitLabel={t('common:actions.save')}
+      successMessage={t('sections.saved')}
+      isDirty={form.formState.isDirty}
+      mutation={saveProfile}
+      onSubmit={submitForm}
     >
       <FormProvider {...form}>{children}</FormProvider>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !saveProfile.isSuccess} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -1,14 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateSettings } from '@/api/me';
-import { ErrorNotice, SwitchRow } from '@/components/ui';
+import { ErrorNotice, Notice, SwitchRow } from '@/components/ui';
 import { useServices } from '@/services/context';
 
 export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactElement {
-  const { t } = useTranslation('profile');
-  const { push } = useServices();
+  const { t } = useTranslation(['profile', 'common']);
+  const { push, openSettings } = useServices();
   const updateSettings = useUpdateSettings();
+  const [isPushDenied, setIsPushDenied] = useState(false);
+
+  async function changeSetting(notificationsEnabled: boolean): Promise<void> {
+    const shouldAskPermission = notificationsEnabled && push.isAvailable;
+    setIsPushDenied(shouldAskPermission && (await push.requestPermission()) === 'denied');
+    updateSettings.mutate({ notificationsEnabled });
+  }
 
   return (
     <>
@@ -17,8 +24,17 @@ export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactEl
         title={t('settings.notifications')}
         subtitle={push.isAvailable ? t('settings.notificationsHint') : t('settings.notificationsEmailHint')}
         value={updateSettings.isPending ? !!updateSettings.variables.notificationsEnabled : isEnabled}
-        onChange={(notificationsEnabled) => updateSettings.mutate({ notificationsEnabled })}
+        onChange={changeSetting}
       />
+      {isPushDenied && (
+        <Notice
+          tone="premium"
+          icon="notifications-off"
+          title={t('settings.pushOff')}
+          message={t('settings.pushOffHint')}
+          action={{ label: t('common:actions.openSettings'), onPress: openSettings }}
+        />
+      )}
       <ErrorNotice error={updateSettings.error} />
     </>
   );

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '@/api/auth';
-import { ConfirmSheet, ListRow } from '@/components/ui';
+import { SignOutSheet } from '@/components/auth/SignOutSheet';
+import { ListRow } from '@/components/ui';
 
 export function SignOutRow({ email }: { email: string | null }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useSignOut();
 
   return (
     <>
@@ -18,14 +17,10 @@ export function SignOutRow({ email }: { email: string | null }): ReactElement {
         subtitle={email ?? undefined}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <SignOutSheet
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('signOut.title')}
-        message={t('signOut.message')}
-        confirmLabel={t('common:actions.signOut')}
-        isLoading={signOut.isPending}
-        onConfirm={() => signOut.mutate()}
+        message={t('settings.signOutMessage')}
       />
     </>
   );

@@ -18,7 +18,6 @@ const APPEARANCES = {
   danger: { foreground: 'onPrimary', background: 'danger' },
   dangerGhost: { foreground: 'danger', background: 'transparent' },
   lime: { foreground: 'text', background: 'highlight' },
-  dark: { foreground: 'onPrimary', background: 'text' },
   onPrimary: { foreground: 'onPrimary', background: 'onPrimaryFill' },
 } satisfies Record<string, Appearance>;
 

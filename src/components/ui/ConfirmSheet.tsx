@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
+import type { SheetProps } from './SheetPanel';
 import { Text } from './Text';
 
-type ConfirmSheetProps = {
-  isVisible: boolean;
-  onClose: () => void;
-  title: string;
+type ConfirmSheetProps = Pick<SheetProps, 'isVisible' | 'onClose' | 'onClosed' | 'title'> & {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '@/api/auth';
 import { getErrorCode } from '@/api/errors';
-import { BottomBar, Button, Notice, PageTitle, Screen, Stack, TextField } from '@/components/ui';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { BottomBar, Button, Notice, PageTitle, Screen, Stack } from '@/components/ui';
 import { useErrorText } from '@/i18n/useErrorText';
 import { EMAIL_MAX_LENGTH, emailFormSchema, type EmailForm } from '@/lib/signInForm';
 
@@ -45,29 +46,22 @@ export default function EmailScreen(): ReactElement {
     >
       <Stack gap="xl">
         <PageTitle title={t('email.title')} subtitle={t('email.subtitle')} />
-        <Controller
+        <FormTextField
           control={form.control}
           name="email"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={t('email.label')}
-              placeholder={t('email.placeholder')}
-              hint={t('privacyNote')}
-              error={fieldState.error && t('email.invalid')}
-              icon="mail-outline"
-              value={field.value}
-              onChangeText={field.onChange}
-              onSubmitEditing={() => submit()}
-              maxLength={EMAIL_MAX_LENGTH}
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              autoFocus
-              returnKeyType="send"
-            />
-          )}
+          label={t('email.label')}
+          placeholder={t('email.placeholder')}
+          hint={t('privacyNote')}
+          errorText={t('email.invalid')}
+          icon="mail-outline"
+          onSubmitEditing={() => submit()}
+          maxLength={EMAIL_MAX_LENGTH}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="send"
         />
       </Stack>
       {requestCode.isError && <Notice tone="danger" message={getErrorText(requestCode.error)} action={errorAction} />}

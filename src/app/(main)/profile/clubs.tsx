@@ -11,7 +11,7 @@ function ClubFields(): ReactElement {
 
   return (
     <>
-      <DistanceField {...maxDistanceKm} label={null} />
+      <DistanceField {...maxDistanceKm} hasLabel={false} />
       <ClubsField {...clubs} position={position.value} onPositionChange={position.onChange} />
     </>
   );
