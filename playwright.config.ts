@@ -19,7 +19,8 @@ export default defineConfig<object, WorkerOptions>({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // Hinting rounds each glyph to whole pixels, which spaces and wraps text unlike a phone.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] },
     viewport: PHONE,
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',

@@ -44,6 +44,13 @@ test('partner who cannot be invited', async ({ town, openApp, capture, t }) => {
   await capture(page, 'partner-cannot-invite');
 });
 
+test('partner without a shared slot', async ({ town, openApp, capture, t }) => {
+  const pablo = await town.createPlayer({ displayName: 'Pablo', availability: [{ day: 0, slot: 'am' }] });
+  const page = await openApp(await town.createPlayer(), `/partners/${pablo.id}`);
+  await expect(page.getByText(t('partners:cannotInvite.no_shared_slot'))).toBeVisible();
+  await capture(page, 'partner-no-shared-slot');
+});
+
 test('partner who is no longer available', async ({ town, openApp, capture, t }) => {
   const page = await openApp(await town.createPlayer(), `/partners/${crypto.randomUUID()}`);
   await expect(page.getByText(t('partners:unavailable.title'))).toBeVisible();

@@ -69,6 +69,15 @@ test('settings', async ({ signIn, openApp, capture, t }) => {
   await capture(page, 'settings-offline');
 });
 
+test('settings with push denied', async ({ signIn, openApp, capture, t }) => {
+  const alex = await signIn(ALEX);
+  await alex.api.patch('/me/settings', { notificationsEnabled: false });
+  const page = await openApp(alex, '/profile/settings', { fakes: { push: 'denied' } });
+  await page.getByRole('switch', { name: t('profile:settings.notifications') }).click();
+  await expect(page.getByText(t('profile:settings.pushOff'))).toBeVisible();
+  await capture(page, 'settings-push-denied');
+});
+
 for (const [name, labelKey] of [
   ['language', 'profile:settings.language'],
   ['sign-out', 'actions.signOut'],

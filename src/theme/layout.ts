@@ -6,7 +6,6 @@ export const spacing = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  xxxl: 48,
   gutter: 16,
 } as const;
 

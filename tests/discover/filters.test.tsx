@@ -12,6 +12,7 @@ import {
   getRequests,
   mockApi,
   networkError,
+  pressButton,
   renderScreen,
   TEST_CLUB,
 } from '../support';
@@ -20,7 +21,6 @@ import { buildSuggestion, mockSuggestions } from './fixtures';
 const PREMIUM_ME = buildMe({ plan: 'premium', premiumSource: 'store' });
 
 const getLastParams = () => getRequests('GET /suggestions').at(-1)?.params;
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressRadio = async (name: string) => fireEvent.press(await screen.findByRole('radio', { name }));
 
 beforeEach(() => {

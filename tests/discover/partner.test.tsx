@@ -3,7 +3,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import PartnerScreen from '@/app/(main)/partners/[id]';
 
 import { buildOptions, mockSummary } from '../invites/fixtures';
-import { apiError, getCurrentUrl, getRequests, mockApi, networkError, pendingResponse, renderScreen } from '../support';
+import {
+  apiError,
+  getCurrentUrl,
+  getRequests,
+  mockApi,
+  networkError,
+  pendingResponse,
+  pressButton,
+  renderScreen,
+} from '../support';
 import { buildPartnerDetail, buildSuggestion, mockSuggestions } from './fixtures';
 
 const renderPartner = (url = '/partners/marta') => renderScreen(<PartnerScreen />, { route: 'partners/[id]', url });
@@ -83,6 +92,18 @@ it('gives the reason in place of Invite when the partner cannot be invited', asy
   expect(screen.queryByRole('button', { name: 'Invite' })).toBeNull();
 });
 
+it.each([
+  ['no_shared_slot', 'Add a slot', '/profile/availability'],
+  ['too_far', 'Widen it', '/profile/clubs'],
+] as const)('leads from the exclusion %s to the field that lifts it', async (exclusionCode, name, expectedUrl) => {
+  mockApi('GET /partners/marta', buildPartnerDetail({ canInvite: false, exclusionCode }));
+  renderPartner();
+
+  await pressButton(name);
+
+  expect(getCurrentUrl()).toBe(expectedUrl);
+});
+
 it('says that a player is no longer available, although a card is cached', async () => {
   mockApi('GET /partners/marta', apiError(404, 'not_found'));
   renderPartner();
@@ -95,7 +116,7 @@ it('leads to an incoming invite instead of offering a second one', async () => {
   mockSuggestions(buildSuggestion({ openInvite }));
   renderPartner();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Answer invite' }));
+  await pressButton('Answer invite');
 
   expect(getCurrentUrl()).toBe('/invites?tab=incoming');
 });
@@ -104,7 +125,7 @@ it('deletes the dismissal on Undo, after the screen has closed', async () => {
   mockApi('PUT /partners/marta/dismissal');
   mockApi('DELETE /partners/marta/dismissal');
   renderPartner();
-  fireEvent.press(await screen.findByRole('button', { name: 'Not interested' }));
+  await pressButton('Not interested');
   await waitFor(() => expect(getCurrentUrl()).toBe('/'));
 
   fireEvent.press(await screen.findByText('Undo'));
@@ -117,7 +138,7 @@ it('stays open and says why when "Not interested" fails', async () => {
   mockApi('PUT /partners/marta/dismissal', networkError());
   renderPartner();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Not interested' }));
+  await pressButton('Not interested');
 
   expect(await screen.findByText(/reach Dupla/)).toBeOnTheScreen();
   expect(getCurrentUrl()).toBe('/partners/marta');
@@ -126,7 +147,7 @@ it('stays open and says why when "Not interested" fails', async () => {
 it('opens the invite sheet from Invite', async () => {
   renderPartner();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Invite' }));
+  await pressButton('Invite');
 
   expect(await screen.findByText('Invite Marta')).toBeOnTheScreen();
 });
@@ -141,7 +162,7 @@ it('opens the Paywall from Invite when none are left', async () => {
   mockSummary({ remainingInviteCount: 0 });
   renderPartner();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Invite' }));
+  await pressButton('Invite');
 
   await waitFor(() => expect(getCurrentUrl()).toBe('/paywall?reason=invite_limit'));
 });
@@ -149,10 +170,10 @@ it('opens the Paywall from Invite when none are left', async () => {
 it('closes after the partner is blocked from the menu', async () => {
   mockApi('PUT /blocks/marta');
   renderPartner();
-  fireEvent.press(await screen.findByRole('button', { name: 'More options' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Block Marta' }));
+  await pressButton('More options');
+  await pressButton('Block Marta');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+  await pressButton('Block');
 
   await waitFor(() => expect(getCurrentUrl()).toBe('/'));
 });

@@ -6,7 +6,7 @@ import ExclusionListScreen from '@/app/(main)/resolution/[code]';
 import ResolutionScreen from '@/app/(main)/resolution/index';
 import ScoringScreen from '@/app/(main)/scoring';
 
-import { buildMe, getCurrentUrl, getRequests, mockApi, renderScreen, timeoutError } from '../support';
+import { buildMe, getCurrentUrl, getRequests, mockApi, pressButton, renderScreen, timeoutError } from '../support';
 import { buildPartner } from './fixtures';
 
 const NO_COUNTS = {
@@ -51,7 +51,6 @@ function renderExclusion(exclusion: Schemas['Exclusion']) {
 
 const renderList = (code: string) =>
   renderScreen(<ExclusionListScreen />, { route: 'resolution/[code]', url: `/resolution/${code}` });
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('accounts for every nearby player', async () => {
   renderResolution();

@@ -6,12 +6,11 @@ import { ClubsField } from '@/components/profile-fields';
 import type { Coordinates } from '@/services/types';
 
 import type { FakeSettings } from '../../dev/fakes/switches';
-import { apiError, getRequests, mockApi, renderScreen, TEST_CLUB } from '../support';
+import { apiError, getRequests, mockApi, pressButton, renderScreen, TEST_CLUB } from '../support';
 
 const NEARBY_CLUB = { ...TEST_CLUB, distanceKm: 3.8 };
 const NEW_CLUB = { ...TEST_CLUB, id: 'club-2', name: 'Norte Pádel' };
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const searchClubs = (text: string) => fireEvent.changeText(screen.getByRole('searchbox'), text);
 
 function ClubsForm({ initialClubs }: { initialClubs: Club[] }) {
@@ -25,12 +24,12 @@ function renderClubs(fakes: Partial<FakeSettings> = {}, initialClubs: Club[] = [
 }
 
 async function submitNewClub() {
-  pressButton('Add your club');
+  await pressButton('Add your club');
   fireEvent.changeText(screen.getByLabelText('Club name'), ' Norte  Pádel ');
   fireEvent.changeText(screen.getByLabelText('City'), 'Madrid');
-  pressButton('I’m at the club');
+  await pressButton('I’m at the club');
   await screen.findByText('Location set');
-  pressButton('Add club');
+  await pressButton('Add club');
 }
 
 beforeEach(() => {
@@ -44,23 +43,23 @@ describe('finding a club', () => {
   it('lists nearby clubs with their distance', async () => {
     renderClubs();
 
-    pressButton('Near me');
+    await pressButton('Near me');
 
     expect(await screen.findByText('Madrid · 4 courts · 4 km')).toBeOnTheScreen();
   });
 
   it('selects a club from its map marker', async () => {
     renderClubs();
-    pressButton('Map');
+    await pressButton('Map');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Club Norte' }));
+    await pressButton('Club Norte');
 
     expect(screen.getByRole('checkbox', { name: /Club Norte/ })).toBeChecked();
   });
 
   it('searches without a position when location is denied', async () => {
     renderClubs({ location: 'denied' });
-    pressButton('Map');
+    await pressButton('Map');
     await screen.findByText('Location is off');
 
     searchClubs(' norte ');
@@ -71,9 +70,9 @@ describe('finding a club', () => {
 
   it('links to the phone’s settings when location is denied', async () => {
     const { services } = renderClubs({ location: 'denied' });
-    pressButton('Near me');
+    await pressButton('Near me');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(services.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -81,7 +80,7 @@ describe('finding a club', () => {
   it('keeps the list when the map tiles fail', async () => {
     renderClubs({ map: 'fails' });
 
-    pressButton('Map');
+    await pressButton('Map');
 
     await screen.findByText('The map didn’t load');
     expect(await screen.findByRole('checkbox', { name: /Club Norte/ })).toBeOnTheScreen();
@@ -115,9 +114,9 @@ describe('finding a club', () => {
 describe('adding a club', () => {
   it('requires a position', async () => {
     renderClubs();
-    pressButton('Add your club');
+    await pressButton('Add your club');
 
-    pressButton('Add club');
+    await pressButton('Add club');
 
     expect(await screen.findByText('Show us where the club is.')).toBeOnTheScreen();
   });
@@ -152,7 +151,7 @@ describe('adding a club', () => {
     renderClubs();
     await submitNewClub();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'No, add my club' }));
+    await pressButton('No, add my club');
 
     expect(await screen.findByRole('button', { name: 'Remove Norte Pádel' })).toBeOnTheScreen();
   });

@@ -2,22 +2,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import EditIdentityScreen from '@/app/(main)/profile/identity';
 
-import { buildMe, getCurrentUrl, getRequests, mockApi, renderScreen, timeoutError } from '../support';
+import { buildMe, getCurrentUrl, getRequests, mockApi, pressButton, renderScreen, timeoutError } from '../support';
 
 function editName(name: string) {
   renderScreen(<EditIdentityScreen />, { route: 'profile/identity' });
   fireEvent.changeText(screen.getByDisplayValue('Ana Ruiz'), name);
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 it('saves the edited field with the rest of the profile', async () => {
   mockApi('PUT /me/profile', buildMe());
   editName('Anita');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() =>
     expect(getRequests('PUT /me/profile')).toMatchObject([
@@ -30,7 +26,7 @@ it('closes without a question after a save', async () => {
   mockApi('PUT /me/profile', buildMe());
   editName('Anita');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await waitFor(() => expect(getCurrentUrl()).toBe('/'));
 });
@@ -38,7 +34,7 @@ it('closes without a question after a save', async () => {
 it('shows an error for a one-character name', async () => {
   editName('A');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/2.*30/);
 });
@@ -47,7 +43,7 @@ it('keeps the typed name when the save times out', async () => {
   mockApi('PUT /me/profile', timeoutError());
   editName('Anita');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText(/taking too long/);
   expect(screen.getByDisplayValue('Anita')).toBeOnTheScreen();
@@ -56,16 +52,16 @@ it('keeps the typed name when the save times out', async () => {
 it('asks before leaving with unsaved input', async () => {
   editName('Anita');
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('leaves once the input is discarded', async () => {
   editName('Anita');
-  pressButton('Back');
+  await pressButton('Back');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await pressButton('Discard');
 
   await waitFor(() => expect(getCurrentUrl()).toBe('/'));
 });

@@ -2,14 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import ProfileScreen from '@/app/(main)/profile';
 
-import { buildMe, getCurrentUrl, getRequests, mockApi, renderScreen } from '../support';
+import { buildMe, getCurrentUrl, getRequests, mockApi, pressButton, renderScreen } from '../support';
 
 function renderProfile(me = buildMe()) {
   renderScreen(<ProfileScreen />, { route: 'profile', me });
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('the level card', () => {
@@ -26,7 +22,7 @@ describe('the level card', () => {
   it('states the new rating before a level change', async () => {
     renderProfile(buildMe({ profile: { levelRating: 166 } }));
 
-    pressButton('Change level');
+    await pressButton('Change level');
     fireEvent.press(await screen.findByRole('radio', { name: /Level B/ }));
 
     expect(screen.getByText(/from 166 to 250/)).toBeOnTheScreen();
@@ -35,10 +31,10 @@ describe('the level card', () => {
   it('sends the level once it is confirmed', async () => {
     mockApi('PUT /me/level', buildMe({ profile: { level: 'B', levelRating: 250 } }));
     renderProfile();
-    pressButton('Change level');
+    await pressButton('Change level');
     fireEvent.press(await screen.findByRole('radio', { name: /Level B/ }));
 
-    pressButton('Change to Level B');
+    await pressButton('Change to Level B');
 
     await waitFor(() => expect(getRequests('PUT /me/level')).toMatchObject([{ body: { level: 'B' } }]));
   });
@@ -48,7 +44,7 @@ describe('the plan', () => {
   it('leads a free player to the Paywall', async () => {
     renderProfile();
 
-    pressButton(/Free plan/);
+    await pressButton(/Free plan/);
 
     await waitFor(() => expect(getCurrentUrl()).toBe('/paywall?reason=profile'));
   });
@@ -76,10 +72,10 @@ describe('pausing', () => {
   it('sends no date for "Until I resume"', async () => {
     mockApi('PUT /me/pause', buildMe({ profile: { pause: { until: null } } }));
     renderProfile();
-    pressButton(/Pause matching/);
+    await pressButton(/Pause matching/);
     fireEvent.press(await screen.findByRole('radio', { name: 'Until I resume' }));
 
-    pressButton('Pause');
+    await pressButton('Pause');
 
     await waitFor(() => expect(getRequests('PUT /me/pause')).toMatchObject([{ body: { until: null } }]));
   });

@@ -23,6 +23,8 @@ const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaultOptions, queries: { ...defaultOptions.queries, gcTime: Infinity } });
 
 beforeEach(async () => {
+  // The tests use real timers, so lists and sheets update outside `act`. `render` and `fireEvent` still set the flag.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   resetMockApi();
   Object.assign(device, DEFAULT_DEVICE);
   stores.forEach((store) => store.setState(store.getInitialState()));

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { ActionSheet, Button, Sheet, showToast, Text } from '@/components/ui';
+import { ActionSheet, Button, Screen, Sheet, showToast, Text } from '@/components/ui';
 
 import { renderScreen } from '../support';
 
@@ -40,6 +41,18 @@ it('closes a sheet on Android back', () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('hides a sheet while another screen is above its own', async () => {
+  renderScreen(
+    <Screen>
+      <Sheet isVisible title="Invite" onClose={jest.fn()} />
+    </Screen>,
+  );
+
+  act(() => router.push('/invites'));
+
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]));
 });
 
 it('presents no second modal while the first is exiting', () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { EmptyState } from '@/components/ui';
+import { EmptyState, Stack, Text } from '@/components/ui';
 import { useErrorText } from '@/i18n/useErrorText';
 import { endSession } from '@/store/session';
 import { colors } from '@/theme';
@@ -30,7 +30,12 @@ export function AccountLoading({ error, onRetry }: AccountLoadingProps): ReactEl
           secondaryAction={{ label: t('actions.signOut'), onPress: endSession }}
         />
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t('accountLoading.label')} />
+        <Stack gap="lg" align="center">
+          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+          <Text role="heading" variant="subheading" color="textSecondary">
+            {t('accountLoading.label')}
+          </Text>
+        </Stack>
       )}
     </CenteredScreen>
   );

@@ -7,6 +7,8 @@ import { Notice } from '@/components/ui';
 
 import { INVITE_STATE_APPEARANCES, type InviteState } from './useInviteState';
 
+const REMEDY_PATHS = { no_shared_slot: '/profile/availability', too_far: '/profile/clubs' } as const;
+
 type PartnerNoticeProps = { name: string; detail: PartnerDetail | undefined; inviteState: InviteState | null };
 
 /** States the pair's open invite or, without one, why the partner cannot be invited. */
@@ -28,11 +30,17 @@ export function PartnerNotice({ name, detail, inviteState }: PartnerNoticeProps)
     );
   }
   if (!detail || detail.canInvite) return null;
+  const code = detail.exclusionCode ?? 'paused';
+  const remedy =
+    code === 'no_shared_slot' || code === 'too_far'
+      ? { label: t(`remedies.${code}`), onPress: () => router.push(REMEDY_PATHS[code]) }
+      : undefined;
   return (
     <Notice
       tone="premium"
       title={t('cannotInvite.title', { name })}
-      message={t(`cannotInvite.${detail.exclusionCode ?? 'paused'}`)}
+      message={t(`cannotInvite.${code}`)}
+      action={remedy}
     />
   );
 }

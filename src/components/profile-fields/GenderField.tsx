@@ -25,6 +25,7 @@ export function GenderField({ value, onChange }: GenderFieldProps): ReactElement
           />
         ))}
       </ChipRow>
+      <IconText icon="lock-closed" text={t('gender.hint')} color="textSecondary" iconColor="textSecondary" />
       {value.gender === 'woman' && (
         <RowGroup>
           <SwitchRow
@@ -35,7 +36,6 @@ export function GenderField({ value, onChange }: GenderFieldProps): ReactElement
           />
         </RowGroup>
       )}
-      <IconText icon="lock-closed" text={t('gender.hint')} color="textSecondary" iconColor="textSecondary" />
     </FieldGroup>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconTile, OptionCard, Stack, usePlayerLabels } from '@/components/ui';
 import { LEVELS, type Level } from '@/lib/playerAttributes';
+import { spacing } from '@/theme';
 
 import { FieldGroup, type FieldProps } from './FieldGroup';
 
@@ -29,9 +31,14 @@ export function LevelField({ value, onChange, error, hasLabel = true }: LevelFie
             }
             isSelected={level === value}
             onPress={() => onChange(level)}
+            style={styles.option}
           />
         ))}
       </Stack>
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { paddingVertical: spacing.sm },
+});

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetPause } from '@/api/account';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
 import { Button, ErrorNotice, SegmentedControl, Sheet, Text } from '@/components/ui';
 import { useDeviceTimeZone } from '@/i18n/useDateFormat';
 import { moment } from '@/lib/moment';
-import { useServices } from '@/services/context';
 
 const DEFAULT_DAY_COUNT = 7;
 const MAX_DAY_COUNT = 365;
@@ -16,7 +16,6 @@ function getDateInDays(dayCount: number): Date {
 
 export function PauseSheet({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation('profile');
-  const { DateTimePicker } = useServices();
   const timeZone = useDeviceTimeZone();
   const [end, setEnd] = useState<'date' | 'manual'>('date');
   const [resumeDate, setResumeDate] = useState(() => getDateInDays(DEFAULT_DAY_COUNT));
@@ -50,7 +49,7 @@ export function PauseSheet({ isVisible, onClose }: { isVisible: boolean; onClose
         onChange={setEnd}
       />
       {end === 'date' && (
-        <DateTimePicker
+        <DateTimeRow
           accessibilityLabel={t('pause.resumeDate')}
           mode="date"
           value={resumeDate}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice } from '@/components/ui';
+import { Button, EmptyState, ErrorNotice } from '@/components/ui';
 import { useServices } from '@/services/context';
 
 import { TipHero } from './TipHero';
@@ -12,25 +12,26 @@ export function ShareAppCard({ nearbyCount }: { nearbyCount: number }): ReactEle
   const { t } = useTranslation('resolution');
   const { sharing } = useServices();
   const share = useMutation({ mutationFn: () => sharing.shareText(t('share.message')) });
-  const variant = nearbyCount === 0 ? 'firstPlayer' : 'noTip';
+  const action = { icon: 'share-outline', label: t('share.action'), onPress: () => share.mutate() } as const;
 
   return (
     <>
-      <TipHero
-        icon="people"
-        overline={t('share.overline')}
-        title={t(`share.${variant}.title`)}
-        caption={t(`share.${variant}.caption`)}
-        action={
-          <Button
-            variant="lime"
-            size="sm"
-            icon="share-outline"
-            label={t('share.action')}
-            onPress={() => share.mutate()}
-          />
-        }
-      />
+      {nearbyCount === 0 ? (
+        <EmptyState
+          icon="people"
+          title={t('share.firstPlayer.title')}
+          message={t('share.firstPlayer.caption')}
+          action={action}
+        />
+      ) : (
+        <TipHero
+          icon="people"
+          overline={t('share.overline')}
+          title={t('share.noTip.title')}
+          caption={t('share.noTip.caption')}
+          action={<Button variant="lime" size="sm" {...action} />}
+        />
+      )}
       <ErrorNotice error={share.error} />
     </>
   );

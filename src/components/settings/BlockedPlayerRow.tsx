@@ -6,6 +6,8 @@ import type { Schemas } from '@/api/types';
 import { Avatar, Button, ErrorNotice, ListRow } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
+import { RowNotices } from './RowNotices';
+
 export function BlockedPlayerRow({ player }: { player: Schemas['BlockedPlayer'] }): ReactElement {
   const { t } = useTranslation('profile');
   const { formatDateWithYear } = useDateFormat();
@@ -28,7 +30,9 @@ export function BlockedPlayerRow({ player }: { player: Schemas['BlockedPlayer'] 
           />
         }
       />
-      <ErrorNotice error={unblockPlayer.error} />
+      <RowNotices>
+        <ErrorNotice error={unblockPlayer.error} />
+      </RowNotices>
     </>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useExportData } from '@/api/account';
 import { ErrorNotice, ListRow } from '@/components/ui';
 
+import { RowNotices } from './RowNotices';
+
 export function ExportRow(): ReactElement {
   const { t } = useTranslation('profile');
   const exportData = useExportData();
@@ -17,7 +19,9 @@ export function ExportRow(): ReactElement {
         subtitle={exportData.isPending ? t('settings.exporting') : t('settings.exportHint')}
         onPress={exportData.isPending ? undefined : (): void => exportData.mutate()}
       />
-      <ErrorNotice error={exportData.error} onRetry={() => exportData.mutate()} />
+      <RowNotices>
+        <ErrorNotice error={exportData.error} onRetry={() => exportData.mutate()} />
+      </RowNotices>
     </>
   );
 }

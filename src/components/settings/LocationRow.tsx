@@ -6,6 +6,8 @@ import { PositionNotice } from '@/components/clubs/PositionNotice';
 import { usePositionRequest } from '@/components/clubs/usePositionRequest';
 import { ErrorNotice, SwitchRow } from '@/components/ui';
 
+import { RowNotices } from './RowNotices';
+
 export function LocationRow({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation('profile');
   const setHomePosition = useSetHomePosition();
@@ -22,8 +24,10 @@ export function LocationRow({ isEnabled }: { isEnabled: boolean }): ReactElement
         disabled={isChanging}
         onChange={(isTurnedOn) => (isTurnedOn ? void requestPosition() : setHomePosition.mutate(null))}
       />
-      <PositionNotice status={status} alternative={t('settings.locationOffHint')} />
-      <ErrorNotice error={setHomePosition.error} />
+      <RowNotices>
+        <PositionNotice status={status} alternative={t('settings.locationOffHint')} />
+        <ErrorNotice error={setHomePosition.error} />
+      </RowNotices>
     </>
   );
 }

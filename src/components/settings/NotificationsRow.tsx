@@ -5,6 +5,8 @@ import { useUpdateSettings } from '@/api/me';
 import { ErrorNotice, Notice, SwitchRow } from '@/components/ui';
 import { useServices } from '@/services/context';
 
+import { RowNotices } from './RowNotices';
+
 export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { push, openSettings } = useServices();
@@ -26,16 +28,18 @@ export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactEl
         value={updateSettings.isPending ? !!updateSettings.variables.notificationsEnabled : isEnabled}
         onChange={changeSetting}
       />
-      {isPushDenied && (
-        <Notice
-          tone="premium"
-          icon="notifications-off"
-          title={t('settings.pushOff')}
-          message={t('settings.pushOffHint')}
-          action={{ label: t('common:actions.openSettings'), onPress: openSettings }}
-        />
-      )}
-      <ErrorNotice error={updateSettings.error} />
+      <RowNotices>
+        {isPushDenied && (
+          <Notice
+            tone="premium"
+            icon="notifications-off"
+            title={t('settings.pushOff')}
+            message={t('settings.pushOffHint')}
+            action={{ label: t('common:actions.openSettings'), onPress: openSettings }}
+          />
+        )}
+        <ErrorNotice error={updateSettings.error} />
+      </RowNotices>
     </>
   );
 }

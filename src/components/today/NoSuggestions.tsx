@@ -24,6 +24,7 @@ export function NoSuggestions(): ReactElement {
     <EmptyState
       icon="search"
       title={t('empty.title')}
+      message={t('empty.message')}
       action={{ label: t('empty.action'), onPress: () => router.push('/resolution') }}
     />
   );

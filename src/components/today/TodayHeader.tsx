@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Me } from '@/api/me';
 import { Avatar, Row, Stack, Text, Touchable } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { moment } from '@/lib/moment';
 import { borderWidths, colors, maxFontScales, radii, spacing } from '@/theme';
+
+// A longer name would wrap the greeting at the larger size, as would a narrower phone.
+const MAX_LARGE_NAME_LENGTH = 6;
+const MIN_LARGE_GREETING_WIDTH = 375;
 
 function getGreetingKey(hour: number): 'morning' | 'afternoon' | 'evening' | 'night' {
   if (hour < 5 || hour >= 21) return 'night';
@@ -19,7 +23,9 @@ export function TodayHeader({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation('today');
   const { formatLongDate, deviceTimeZone } = useDateFormat();
   const now = moment().tz(deviceTimeZone);
-  const [firstName] = (me.displayName ?? '').split(' ');
+  const [firstName = ''] = (me.displayName ?? '').split(' ');
+  const { width } = useWindowDimensions();
+  const isLarge = width >= MIN_LARGE_GREETING_WIDTH && firstName.length <= MAX_LARGE_NAME_LENGTH;
 
   return (
     <Row gap="md" style={styles.header}>
@@ -27,7 +33,12 @@ export function TodayHeader({ me }: { me: Me }): ReactElement {
         <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={maxFontScales.fixed}>
           {formatLongDate(now.toDate())}
         </Text>
-        <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={maxFontScales.fixed}>
+        <Text
+          role="heading"
+          variant={isLarge ? 'title' : 'heading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.fixed}
+        >
           {t(`greetings.${getGreetingKey(now.hour())}`, { name: firstName })}
         </Text>
       </Stack>

@@ -47,7 +47,7 @@ export function OptionCard({
           {symbol}
           {checkmark}
         </Row>
-        <Stack>{text}</Stack>
+        <Stack style={styles.tileText}>{text}</Stack>
       </SelectableCard>
     );
   }
@@ -62,5 +62,6 @@ export function OptionCard({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, gap: spacing.sm },
+  tileText: { marginRight: -spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

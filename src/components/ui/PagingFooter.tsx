@@ -11,13 +11,12 @@ type PagingFooterProps = { isLoading?: boolean; hasFailed?: boolean; onRetry: ()
 export function PagingFooter({ isLoading, hasFailed, onRetry }: PagingFooterProps): ReactElement | null {
   const { t } = useTranslation(['ui', 'common']);
   if (isLoading) return <ActivityIndicator aria-label={t('loading')} color={colors.primary} />;
-  if (hasFailed)
-    return (
-      <Notice
-        tone="danger"
-        message={t('nextPageFailed')}
-        action={{ label: t('common:actions.retry'), onPress: onRetry }}
-      />
-    );
-  return null;
+  if (!hasFailed) return null;
+  return (
+    <Notice
+      tone="danger"
+      message={t('nextPageFailed')}
+      action={{ label: t('common:actions.retry'), onPress: onRetry }}
+    />
+  );
 }

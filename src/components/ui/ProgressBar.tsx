@@ -13,10 +13,9 @@ type ProgressBarProps = {
   max: number;
   /** A flat fill instead of the green gradient. */
   color?: ColorName;
-  trackColor?: ColorName;
 };
 
-export function ProgressBar({ label, value, max, color, trackColor = 'track' }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, value, max, color }: ProgressBarProps): ReactElement {
   const percentage = useAnimatedNumber(max > 0 ? Math.min(value / max, 1) * 100 : 0, motion.fillMs);
   const fillStyle = useAnimatedStyle(() => ({ width: `${percentage.get()}%` }));
 
@@ -28,7 +27,7 @@ export function ProgressBar({ label, value, max, color, trackColor = 'track' }: 
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.bar, { backgroundColor: colors[trackColor] }]}
+      style={[styles.bar, styles.track]}
     >
       <Animated.View style={[styles.bar, color && { backgroundColor: colors[color] }, fillStyle]}>
         {!color && (
@@ -41,4 +40,5 @@ export function ProgressBar({ label, value, max, color, trackColor = 'track' }: 
 
 const styles = StyleSheet.create({
   bar: { height: sizes.bar, borderRadius: radii.pill, overflow: 'hidden' },
+  track: { backgroundColor: colors.track },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenFocusContext } from './screenFocus';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
 
@@ -34,27 +36,30 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   return (
-    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {!hero && (
-        <View style={{ paddingTop: insets.top + spacing.md }}>
-          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
-          <OfflineBanner style={styles.banner} />
-        </View>
-      )}
-      {body === 'scroll' ? (
-        <ScrollBody scrollRef={scrollRef} hero={hero} footer={footer} onRefresh={onRefresh}>
-          {children}
-        </ScrollBody>
-      ) : (
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.body}>
-          {hero}
-          <View style={styles.body}>{children}</View>
-          {footer}
-        </KeyboardAvoidingView>
-      )}
-    </View>
+    <ScreenFocusContext value={isFocused}>
+      <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {!hero && (
+          <View style={{ paddingTop: insets.top + spacing.md }}>
+            {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+            <OfflineBanner style={styles.banner} />
+          </View>
+        )}
+        {body === 'scroll' ? (
+          <ScrollBody scrollRef={scrollRef} hero={hero} footer={footer} onRefresh={onRefresh}>
+            {children}
+          </ScrollBody>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.body}>
+            {hero}
+            <View style={styles.body}>{children}</View>
+            {footer}
+          </KeyboardAvoidingView>
+        )}
+      </View>
+    </ScreenFocusContext>
   );
 }
 

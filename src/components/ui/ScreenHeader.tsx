@@ -14,21 +14,12 @@ export type ScreenHeaderProps = {
   /** Sits between the back button and the title, and makes the title smaller. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  hasBack?: boolean;
-  onBack?: () => void;
 };
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  leading,
-  trailing,
-  hasBack = true,
-  onBack,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, subtitle, leading, trailing }: ScreenHeaderProps): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
-      {hasBack && <BackButton onPress={onBack} />}
+      <BackButton />
       {leading}
       <Stack flex>
         {!!title && (

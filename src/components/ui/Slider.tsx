@@ -9,7 +9,7 @@ import { Stepper, type StepperProps } from './Stepper';
 const THUMB_SIZE = 26;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-type SliderProps = Omit<StepperProps, 'children' | 'step'> & { valueText: string };
+type SliderProps = Omit<StepperProps, 'children'> & { valueText: string };
 
 /** An integer slider between two step buttons, which give the exact value that a drag misses. */
 export function Slider({ valueText, ...stepperProps }: SliderProps): ReactElement {

@@ -11,13 +11,12 @@ export type StepperProps = {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
   /** Replaces the number between the two buttons. */
   children?: ReactNode;
 };
 
-export function Stepper({ label, value, min, max, step = 1, onChange, children }: StepperProps): ReactElement {
+export function Stepper({ label, value, min, max, onChange, children }: StepperProps): ReactElement {
   const { t } = useTranslation('ui');
 
   return (
@@ -27,7 +26,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange, children }
         variant="tint"
         label={t('decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <Stack flex>
         {children ?? (
@@ -41,7 +40,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange, children }
         variant="tint"
         label={t('increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '@/api/errors';
 import { usePartner } from '@/api/partners';
 import { useSuggestions } from '@/api/suggestions';
+import { PartnerFallback } from '@/components/partners/PartnerFallback';
 import { PartnerProfile } from '@/components/partners/PartnerProfile';
-import { PartnerSkeleton } from '@/components/partners/PartnerSkeleton';
-import { EmptyState, navigateBack, QueryView, Screen } from '@/components/ui';
+import { EmptyState, navigateBack, Screen } from '@/components/ui';
 
 export default function PartnerScreen(): ReactElement {
   const { t } = useTranslation('partners');
@@ -30,11 +30,5 @@ export default function PartnerScreen(): ReactElement {
     );
   }
   if (card) return <PartnerProfile card={card} detail={query.data} startsWithInvite={invite === '1'} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryView query={query} skeleton={<PartnerSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <PartnerFallback query={query} />;
 }

@@ -7,10 +7,11 @@ import { AvailabilityField, useProfileField } from '@/components/profile-fields'
 export default function AvailabilityStepScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
   const availability = useProfileField('availability');
-  const title = t('player:slotCount', { count: availability.value.length });
+  const count = availability.value.length;
+  const summary = { title: t('player:slotCount', { count }), caption: t(count > 0 ? 'changeLater' : 'pickOne') };
 
   return (
-    <StepScreen stepIndex={2} summary={{ title, caption: t('changeLater') }}>
+    <StepScreen stepIndex={2} summary={summary}>
       <AvailabilityField {...availability} />
     </StepScreen>
   );

@@ -8,10 +8,11 @@ export default function ClubsStepScreen(): ReactElement {
   const { t } = useTranslation(['onboarding', 'player']);
   const clubs = useProfileField('clubs');
   const position = useProfileField('position');
-  const title = t('player:clubCount', { count: clubs.value.length });
+  const count = clubs.value.length;
+  const summary = { title: t('player:clubCount', { count }), caption: t(count > 0 ? 'changeLater' : 'pickOne') };
 
   return (
-    <StepScreen stepIndex={3} summary={{ title, caption: t('changeLater') }}>
+    <StepScreen stepIndex={3} summary={summary}>
       <ClubsField {...clubs} position={position.value} onPositionChange={position.onChange} />
     </StepScreen>
   );
