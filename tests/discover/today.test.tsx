@@ -169,11 +169,17 @@ it('shows no invite limit to a premium player', async () => {
   expect(await screen.findByLabelText('Unlimited invites')).toBeOnTheScreen();
 });
 
-it('shows a queued invite on its card and in the count', async () => {
+it('labels the card of a queued invite', async () => {
   await queueInvite(null);
   renderScreen(<TodayScreen />);
 
   expect(await screen.findByText('Invite queued')).toBeOnTheScreen();
+});
+
+it('counts a queued invite against the limit', async () => {
+  await queueInvite(null);
+  renderScreen(<TodayScreen />);
+
   expect(await screen.findByText('1 of 3 left')).toBeOnTheScreen();
 });
 

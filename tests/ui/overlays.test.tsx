@@ -52,7 +52,7 @@ it('hides a sheet while another screen is above its own', async () => {
 
   act(() => router.push('/invites'));
 
-  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]));
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0));
 });
 
 it('presents no second modal while the first is exiting', () => {

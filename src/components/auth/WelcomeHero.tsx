@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { HeroHeader, Logo, Stack, Text } from '@/components/ui';
+import { HeroHeader, Logo, Stack, Text, useIsShortScreen } from '@/components/ui';
 import { maxFontScales, spacing } from '@/theme';
 
 import { MatchPreview } from './MatchPreview';
 
-// Below this height the illustration would push the sign-in buttons off the screen.
-const MIN_ILLUSTRATED_HEIGHT = 700;
-
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation('auth');
-  const { height } = useWindowDimensions();
-  const isTall = height >= MIN_ILLUSTRATED_HEIGHT;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <HeroHeader leading={<Logo />} motif="page" style={styles.hero}>
       <Stack gap="xxl" justify="flex-end" style={styles.content}>
-        {isTall && <MatchPreview />}
+        {!isShortScreen && <MatchPreview />}
         <Stack gap="md">
           <Text role="heading" variant="display" color="onPrimary" maxFontSizeMultiplier={maxFontScales.fixed}>
             {t('welcome.title')}

@@ -31,6 +31,7 @@ export function ClubResults({
     if (clubs.length === 0) {
       return (
         <EmptyState
+          isBelowContent
           icon="search"
           tone="club"
           title={t(`clubs.empty.${source}`)}
@@ -61,6 +62,7 @@ export function ClubResults({
   if (!query.isEnabled) {
     return (
       <EmptyState
+        isBelowContent
         icon="location"
         tone="club"
         title={t('clubs.start.title')}

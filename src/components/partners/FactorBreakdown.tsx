@@ -10,14 +10,14 @@ import { useReasonText } from './useReasonText';
 
 type FactorBreakdownProps = { compatibility: Schemas['Compatibility'] };
 
-/** The six factors of a score with their points, reasons and sum. It has no frame: put it in a `Card` or a `Sheet`. */
+/** The six factors of a score with their points, reasons and sum. */
 export function FactorBreakdown({ compatibility: { score, factors, reasons } }: FactorBreakdownProps): ReactElement {
   const { t } = useTranslation('partners');
   const getReasonText = useReasonText();
 
   return (
     <Stack gap="md">
-      <Row wrap gap="xxs" justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text role="heading" variant="subheading">
           {t('breakdown.title', { score })}
         </Text>

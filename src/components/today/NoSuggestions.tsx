@@ -14,6 +14,7 @@ export function NoSuggestions(): ReactElement {
   if (isFiltered) {
     return (
       <EmptyState
+        isBelowContent
         icon="options"
         title={t('filteredOut.title')}
         action={{ label: t('filteredOut.action'), onPress: clearFilters }}
@@ -22,6 +23,7 @@ export function NoSuggestions(): ReactElement {
   }
   return (
     <EmptyState
+      isBelowContent
       icon="search"
       title={t('empty.title')}
       message={t('empty.message')}

@@ -9,12 +9,15 @@ import type { IconName } from './Icon';
 import { RiseIn } from './RiseIn';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useIsShortScreen } from './useIsShortScreen';
 
 type EmptyStateProps = {
   title: string;
   message?: string;
   icon?: IconName;
   tone?: Tone;
+  /** The state follows other content, so a short screen leaves out its illustration. */
+  isBelowContent?: boolean;
   action?: ButtonAction;
   secondaryAction?: ButtonAction;
 };
@@ -24,12 +27,15 @@ export function EmptyState({
   message,
   icon = 'tennisball',
   tone = 'primary',
+  isBelowContent = false,
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsShortScreen() && isBelowContent;
+
   return (
-    <RiseIn style={styles.state}>
-      <CourtIllustration icon={icon} tone={tone} />
+    <RiseIn style={[styles.state, isCompact && styles.compact]}>
+      {!isCompact && <CourtIllustration icon={icon} tone={tone} />}
       <Stack gap="xs">
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -50,5 +56,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  compact: { paddingVertical: spacing.sm },
   actions: { minWidth: '60%', maxWidth: '100%' },
 });

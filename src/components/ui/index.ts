@@ -65,5 +65,6 @@ export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useDebouncedValue } from './useDebouncedValue';
+export { useIsShortScreen } from './useIsShortScreen';
 export { usePlayerLabels } from './usePlayerLabels';
 export { showToast } from '@/store/toast';
