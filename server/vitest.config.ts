@@ -8,5 +8,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
     restoreMocks: true,
+    // Many tests provoke errors on purpose, so the server's log is printed only for a test that fails.
+    silent: 'passed-only',
   },
 });

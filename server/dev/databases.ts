@@ -4,7 +4,7 @@ import { migrateDatabase } from '../src/db/migrations.ts';
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/dupla';
 
 /** Returns the URL of the database `name` on the server of DEV_DATABASE_URL. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = name;
   return url.href;

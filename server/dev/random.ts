@@ -1,6 +1,4 @@
-import type { Position } from '../src/clubs/geography.ts';
-
-const KM_PER_LATITUDE_DEGREE = 111.2;
+import { type Coordinates, KM_PER_LATITUDE_DEGREE } from '../src/coordinates.ts';
 
 export interface Random {
   /** In [0, 1). */
@@ -9,10 +7,10 @@ export interface Random {
   nextInteger(min: number, max: number): number;
   pickItem<Item>(items: readonly Item[]): Item;
   /** Uniform over the disc around `center`. */
-  pickPosition(center: Position, radiusKm: number): Position;
+  pickPosition(center: Coordinates, radiusKm: number): Coordinates;
 }
 
-export function offsetPosition({ lat, lon }: Position, northKm: number, eastKm: number): Position {
+export function offsetPosition({ lat, lon }: Coordinates, northKm: number, eastKm: number): Coordinates {
   const kmPerLongitudeDegree = KM_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
   return { lat: lat + northKm / KM_PER_LATITUDE_DEGREE, lon: lon + eastKm / kmPerLongitudeDegree };
 }
@@ -35,7 +33,7 @@ export function createRandom(seed: number): Random {
     nextFraction,
     nextInteger,
     pickItem: <Item>(items: readonly Item[]) => items[nextInteger(0, items.length - 1)] as Item,
-    pickPosition(center: Position, radiusKm: number): Position {
+    pickPosition(center: Coordinates, radiusKm: number): Coordinates {
       const distanceKm = radiusKm * Math.sqrt(nextFraction());
       const bearing = 2 * Math.PI * nextFraction();
       return offsetPosition(center, distanceKm * Math.cos(bearing), distanceKm * Math.sin(bearing));

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Dependencies } from './dependencies.ts';
 import { startSocketServer } from './realtime/socketServer.ts';
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Resolves once the requests in flight have been answered and the sockets are closed. */
   stop(): Promise<void>;

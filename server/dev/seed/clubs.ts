@@ -1,6 +1,7 @@
-import { getCountryCode, getTimeZone, type Position } from '../../src/clubs/geography.ts';
+import { getCountryCode, getTimeZone } from '../../src/clubs/geography.ts';
 import { insertClub } from '../../src/clubs/queries.ts';
 import type { Club } from '../../src/clubs/schemas.ts';
+import type { Coordinates } from '../../src/coordinates.ts';
 import type { Database } from '../../src/db/pool.ts';
 import { insertCourts } from '../fixtures.ts';
 import { offsetPosition } from '../random.ts';
@@ -31,7 +32,7 @@ const CLUBS = {
 export type ClubKey = keyof typeof CLUBS;
 export type SeedClub = Club & { courtIds: string[] };
 
-export async function seedClubs(db: Database, center: Position): Promise<Record<ClubKey, SeedClub>> {
+export async function seedClubs(db: Database, center: Coordinates): Promise<Record<ClubKey, SeedClub>> {
   const countryCode = getCountryCode(center);
   if (!countryCode) throw new Error(`DEV_CITY_CENTER ${center.lat},${center.lon} is in no country`);
   const timeZone = getTimeZone(center);

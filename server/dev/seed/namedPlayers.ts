@@ -65,6 +65,8 @@ const NAMED_PLAYERS = {
     displayName: 'Maximiliana-Guadalupe Oyarzun',
     levelRating: 155,
     style: 'net_player',
+    communication: 'talkative',
+    coaching: 'wants_tips',
     gender: 'woman',
     clubKeys: ['municipal', 'norte'],
   },

@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import type { Position } from '../../src/clubs/geography.ts';
+import type { Coordinates } from '../../src/coordinates.ts';
 import { type Database, runTransaction } from '../../src/db/pool.ts';
 import { seedChats } from './chats.ts';
 import { seedClubs } from './clubs.ts';
@@ -10,7 +10,7 @@ import { seedPortal } from './portal.ts';
 import { seedResults } from './results.ts';
 import type { SeedContext } from './seedContext.ts';
 
-async function seedCity(db: Database, center: Position, now: Date): Promise<void> {
+async function seedCity(db: Database, center: Coordinates, now: Date): Promise<void> {
   const clubs = await seedClubs(db, center);
   const cityClubs = Object.values(clubs).filter((club) => club !== clubs.outpost);
   const context: SeedContext = {
@@ -27,7 +27,7 @@ async function seedCity(db: Database, center: Position, now: Date): Promise<void
 }
 
 /** Seeds an invented city around `center`, unless the database already has users. */
-export async function seedDatabase(pool: Pool, center: Position, now: Date): Promise<void> {
+export async function seedDatabase(pool: Pool, center: Coordinates, now: Date): Promise<void> {
   await runTransaction(pool, async (client) => {
     const { rowCount } = await client.query('SELECT FROM users LIMIT 1');
     if (rowCount === 0) await seedCity(client, center, now);

@@ -1,7 +1,7 @@
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 
-export type PremiumSource = 'none' | 'store' | 'club';
+type PremiumSource = 'none' | 'store' | 'club';
 
 /** Derives the plan from store subscriptions and club grants. The source is `store` when both exist. */
 export async function getPremiumSource(db: Database, userId: string, now: Date): Promise<PremiumSource> {

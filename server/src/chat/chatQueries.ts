@@ -1,4 +1,5 @@
 import type { Database } from '../db/pool.ts';
+import { buildIsParticipantSql, buildPartnerIdSql } from '../invites/status.ts';
 
 /** An invite and its chat, as one of the invite's two users sees them. */
 export interface ChatRow {
@@ -19,7 +20,7 @@ const SELECT_CHAT = `
     EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = partner.id) AS "hasBlockedPartner",
     EXISTS (SELECT FROM blocks WHERE blocker_id = partner.id AND blocked_id = $1) AS "isBlockedByPartner"
   FROM invites
-  JOIN users AS partner ON partner.id = CASE $1::uuid WHEN from_id THEN to_id WHEN to_id THEN from_id END
+  JOIN users AS partner ON partner.id = ${buildPartnerIdSql('$1')} AND ${buildIsParticipantSql('$1')}
   LEFT JOIN chats ON chats.invite_id = invites.id`;
 
 /** Creates the chat of an invite. Call it in the transaction that accepts the invite. */

@@ -14,7 +14,7 @@ const NOTIFICATIONS_SQL = `json_build_array(
 )`;
 
 // The chat's row lock makes sequence numbers gapless and commits them in order.
-const INSERT_MESSAGE_SQL = `
+const INSERT_MESSAGE = `
   WITH chat AS (
     SELECT last_sequence FROM chats WHERE id = $1 FOR NO KEY UPDATE
   ), message AS (
@@ -40,7 +40,7 @@ export async function insertMessage(
 ): Promise<Message | undefined> {
   const { rows } = await db.query<Message>({
     name: 'insert_message',
-    text: INSERT_MESSAGE_SQL,
+    text: INSERT_MESSAGE,
     values: [chatId, senderId, requestId, text, now, recipientId],
   });
   return rows[0];

@@ -5,7 +5,7 @@ export interface TableRow {
   cells: string[];
 }
 
-export interface Table {
+interface Table {
   header: TableRow;
   rows: TableRow[];
 }

@@ -1,17 +1,13 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import { find as findTimeZones } from 'geo-tz/all';
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
+import type { Coordinates } from '../coordinates.ts';
 
 /** Returns the ISO 3166-1 alpha-2 code, or null outside every country. The borders extend far out to sea. */
-export function getCountryCode({ lat, lon }: Position): string | null {
+export function getCountryCode({ lat, lon }: Coordinates): string | null {
   return iso1A2Code([lon, lat]);
 }
 
-export function getTimeZone({ lat, lon }: Position): string {
+export function getTimeZone({ lat, lon }: Coordinates): string {
   // geo-tz returns at least one zone for every position, including those at sea.
   return findTimeZones(lat, lon)[0] as string;
 }

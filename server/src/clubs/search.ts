@@ -1,5 +1,5 @@
+import { type Coordinates, EARTH_RADIUS_KM } from '../coordinates.ts';
 import type { Database } from '../db/pool.ts';
-import type { Position } from './geography.ts';
 import { CLUB_COLUMNS } from './queries.ts';
 import type { ClubSearchResult } from './schemas.ts';
 
@@ -9,12 +9,11 @@ const MAX_WORD_COUNT = 8;
 const NEARBY_RADIUS_KM = 50;
 const SAME_SITE_RADIUS_KM = 0.3;
 const MIN_NAME_SIMILARITY = 0.4;
-const EARTH_RADIUS_KM = 6371;
 
 /** `source` and `condition` are SQL in which $1 and $2 are the position and `parameters` start at $3. */
 async function selectClubs(
   db: Database,
-  position: Partial<Position>,
+  position: Partial<Coordinates>,
   condition: string,
   parameters: unknown[],
   source: string = 'clubs',
@@ -37,7 +36,7 @@ async function selectClubs(
 /** A word as common as "padel" fills the page from the first clubs in result order, without reading its other matches. */
 async function selectMatchingClubs(
   db: Database,
-  position: Partial<Position>,
+  position: Partial<Coordinates>,
   words: string[],
   buildWordCondition: (placeholder: string) => string,
 ): Promise<ClubSearchResult[]> {
@@ -67,7 +66,7 @@ function buildTypoCondition(placeholder: string): string {
 export async function searchClubs(
   db: Database,
   text: string,
-  position: Partial<Position>,
+  position: Partial<Coordinates>,
 ): Promise<ClubSearchResult[]> {
   const words = text.match(/[\p{L}\p{M}\p{N}]+/gu)?.slice(0, MAX_WORD_COUNT);
   if (!words) return [];
@@ -76,7 +75,7 @@ export async function searchClubs(
   return exactMatches.length > 0 ? exactMatches : selectMatchingClubs(db, position, words, buildTypoCondition);
 }
 
-export function findNearbyClubs(db: Database, position: Position): Promise<ClubSearchResult[]> {
+export function findNearbyClubs(db: Database, position: Coordinates): Promise<ClubSearchResult[]> {
   return selectClubs(db, position, buildRadiusCondition(NEARBY_RADIUS_KM), []);
 }
 
@@ -84,7 +83,7 @@ export function findNearbyClubs(db: Database, position: Position): Promise<ClubS
 export function findSimilarClubs(
   db: Database,
   name: string,
-  position: Position,
+  position: Coordinates,
   minSimilarity: number = MIN_NAME_SIMILARITY,
 ): Promise<ClubSearchResult[]> {
   const condition = `${buildRadiusCondition(SAME_SITE_RADIUS_KM)}

@@ -31,9 +31,9 @@ export const ERROR_STATUSES = {
   ...eventErrorStatuses,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUSES;
+type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export interface InvalidField {
+interface InvalidField {
   /** The location in the request, such as `sets.1.us`. */
   path: string;
   message: string;

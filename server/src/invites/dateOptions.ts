@@ -20,7 +20,7 @@ export interface TimeRange {
   end: Date;
 }
 
-export interface ScheduleInput {
+interface ScheduleInput {
   availabilityMask: number;
   busyRanges: TimeRange[];
   timeZone: string;
@@ -33,7 +33,7 @@ interface StartTime {
   hoursFromUsual: number;
 }
 
-export interface DateOption {
+interface DateOption {
   /** The local date, YYYY-MM-DD. */
   date: string;
   dayParts: DayPart[];

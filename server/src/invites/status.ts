@@ -6,7 +6,6 @@ export const INVITE_DIRECTIONS = ['incoming', 'outgoing'] as const;
 export const INVITE_PHASES = ['pending', 'upcoming', 'awaiting_result', 'closed'] as const;
 
 export type InviteStatus = (typeof INVITE_STATUSES)[number];
-export type InviteDirection = (typeof INVITE_DIRECTIONS)[number];
 
 // SQL fragments over the `invites` table. Each parameter is an SQL expression, such as '$1'.
 

@@ -1,4 +1,5 @@
-import { EARTH_RADIUS_KM, calculateChordKm, type Position } from './geography.ts';
+import { EARTH_RADIUS_KM } from '../coordinates.ts';
+import { calculateChordKm, type Position } from './geography.ts';
 import type { Player, Traits } from './player.ts';
 
 const TILE_SIZE_KM = 12;

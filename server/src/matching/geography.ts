@@ -1,10 +1,6 @@
-export const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { type Coordinates, EARTH_RADIUS_KM, KM_PER_LATITUDE_DEGREE } from '../coordinates.ts';
 
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A point on the unit sphere. Converting once per user keeps trigonometry out of the pair loop. */
 export interface Position {
@@ -45,7 +41,7 @@ export function calculateDistanceKm(from: Position, to: Position): number {
 
 /** Returns a box that contains every point within `marginKm` of `box`. */
 export function expandBox(box: BoundingBox, marginKm: number): BoundingBox {
-  const latMargin = marginKm / EARTH_RADIUS_KM / RADIANS_PER_DEGREE;
+  const latMargin = marginKm / KM_PER_LATITUDE_DEGREE;
   const south = box.south - latMargin;
   const north = box.north + latMargin;
   const highestLat = Math.min(90, Math.max(-south, north));

@@ -1,8 +1,8 @@
+import type { Coordinates } from '../coordinates.ts';
 import { createBatchedQuery } from '../db/batchedQuery.ts';
 import type { Database } from '../db/pool.ts';
 import { ApiError } from '../http/errors.ts';
 import { buildOpenInvitesSql, type OpenInvite } from '../invites/openInvites.ts';
-import type { Coordinates } from './geography.ts';
 import type { Player, Viewer } from './player.ts';
 import {
   CURRENT_RELATIONS_SQL,

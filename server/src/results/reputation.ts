@@ -20,7 +20,7 @@ export const reputationSchema = z
   })
   .meta({ id: 'Reputation' });
 
-export type Reputation = z.infer<typeof reputationSchema>;
+type Reputation = z.infer<typeof reputationSchema>;
 
 interface ReputationRow {
   matchCount: number;

@@ -13,7 +13,7 @@ import { getRatingDeadline } from './ratingRules.ts';
 import type { ResultInput } from './schemas.ts';
 import { getOutcome, type Outcome } from './sets.ts';
 
-export interface Submission extends ResultInput {
+interface Submission extends ResultInput {
   inviteId: string;
   raterId: string;
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestInvite } from '../support/factories.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { connectSocket } from '../support/testSocket.ts';
-import { createTestChat } from './chatFixtures.ts';
+import { createTestChat } from './support.ts';
 
 const server = await startTestServer();
 

@@ -23,7 +23,7 @@ const MALFORMED_STRINGS = [
 const MALFORMED_NUMBERS = [-1, 0, 0.5, 5e-324, 2 ** 15, 2 ** 31, 2 ** 53, -(2 ** 53), 1e308];
 const DEEP_ARRAY = JSON.parse('['.repeat(1_000) + ']'.repeat(1_000));
 
-export const malformedValue = fc.oneof(
+const malformedValue = fc.oneof(
   fc.constantFrom(...MALFORMED_STRINGS),
   fc.constantFrom(...MALFORMED_NUMBERS),
   fc.constantFrom(null, undefined, true, [], {}, [null], { toString: 1 }, DEEP_ARRAY, Array(2_000).fill(0)),

@@ -3,7 +3,7 @@ import { calculateCompatibility } from '../../src/matching/compatibility.ts';
 import { calculateFactorValues } from '../../src/matching/factors.ts';
 import { calculateDistanceKm, convertToPosition } from '../../src/matching/geography.ts';
 import { getDisplayDistanceKm } from '../../src/matching/player.ts';
-import { getDownRankCodes } from '../../src/matching/score.ts';
+import { calculateScore, getDownRankCodes } from '../../src/matching/score.ts';
 import { createPlayer, createViewer, getPositionAt } from './support.ts';
 
 const getValues = (viewer, candidate) => calculateFactorValues(createViewer(viewer), createPlayer(candidate));
@@ -25,6 +25,12 @@ describe('worked examples', () => {
         { factor: 'coaching', code: 'coaching_same', viewer: 'none', partner: 'none' },
       ],
     });
+  });
+
+  it('rounds 59.5 up although its floating-point sum is 59.49999999999999', () => {
+    const values = { skill: 0.57, style: 1, communication: 1, coaching: 1, side: 0.2, logistics: 0.22 };
+
+    expect(calculateScore(values)).toBe(60);
   });
 
   it('scores two left-side defenders 59 and breaks the remainder tie in factor order', () => {

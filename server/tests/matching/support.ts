@@ -1,13 +1,12 @@
+import { KM_PER_LATITUDE_DEGREE } from '../../src/coordinates.ts';
 import { convertToPosition } from '../../src/matching/geography.ts';
 import type { Player, Viewer } from '../../src/matching/player.ts';
 import type { TestUser } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
 
-const KM_PER_DEGREE = (6371 * Math.PI) / 180;
-
 /** The position `distanceKm` east of 0°, 0°, where the default player is. */
 export function getPositionAt(distanceKm: number) {
-  return convertToPosition({ lat: 0, lon: distanceKm / KM_PER_DEGREE });
+  return convertToPosition({ lat: 0, lon: distanceKm / KM_PER_LATITUDE_DEGREE });
 }
 
 export function createPlayer(overrides: Partial<Player> = {}): Player {

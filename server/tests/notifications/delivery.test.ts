@@ -126,7 +126,6 @@ describe('invite notifications', () => {
     ['pushSender', 'sendPush'],
   ])('retries a failed %s without repeating the other channel', async (service, method) => {
     const { diego, inviteId } = await createChatWithPushToken('pending');
-    vi.spyOn(server.dependencies.logger, 'error').mockReturnValue();
     vi.spyOn(server.dependencies[service], method).mockRejectedValueOnce(new Error('connection refused'));
     await deliverNotification({ type: 'invite_received', userId: diego.id, inviteId });
 

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '../../src/durations.ts';
 import { createTestInvite, createTestUser, type TestUser } from '../support/factories.ts';
 import type { TestServer } from '../support/testServer.ts';
-
-const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 
 type ResultOverrides = { score?: string } & Record<string, unknown>;
 
 /** Creates an accepted invite that started two hours ago. */
 export async function createPlayedMatch(server: TestServer, sender: TestUser, recipient: TestUser, overrides = {}) {
-  const slotStart = new Date(server.clock.now().getTime() - TWO_HOURS_MS);
+  const slotStart = new Date(server.clock.now().getTime() - 2 * HOUR_MS);
   const invite = await createTestInvite(server, sender, recipient, { status: 'accepted', slotStart, ...overrides });
   return invite.inviteId;
 }

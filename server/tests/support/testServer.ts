@@ -49,7 +49,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   const dependencies: Dependencies = {
     pool: database.pool,
     clock,
-    logger: pino({ level: 'error' }),
+    logger: pino({ level: 'error' }, { write: (line) => console.error(line) }),
     mailer: { sendEmail: async (email) => void sentEmails.push(email) },
     apple,
     receiptVerifier: createFakeReceiptVerifier(clock),
