@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../durations.ts';
+import { consumeRateLimit, type RateLimit } from '../http/rateLimit.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { idParamsSchema } from '../http/schemas.ts';
 import { getMe } from '../profiles/me.ts';
@@ -13,6 +15,9 @@ import { dismissPartner, getPartnerDetail, undoDismissal } from './partnerServic
 import { applyProfileEdit, getExclusionPage, getResolution } from './resolutionService.ts';
 import { filtersSchema, partnerDetailSchema, suggestionListSchema } from './suggestionSchemas.ts';
 import { getSuggestions } from './suggestionService.ts';
+
+// Each of these requests reads every player nearby.
+const RESOLUTIONS_PER_USER: RateLimit = { name: 'resolutions_per_user', maxCount: 60, windowMs: MINUTE_MS };
 
 export const matchingRoutes: Route[] = [
   defineRoute({
@@ -50,7 +55,10 @@ export const matchingRoutes: Route[] = [
     path: '/exclusions',
     summary: 'Get the resolution center: counts, the first page of each code, and tips',
     response: resolutionSchema,
-    handle: ({ pool, userId, now }) => getResolution(pool, userId, now),
+    async handle({ pool, userId, now }) {
+      await consumeRateLimit(pool, RESOLUTIONS_PER_USER, userId);
+      return getResolution(pool, userId, now);
+    },
   }),
   defineRoute({
     method: 'get',
@@ -59,7 +67,10 @@ export const matchingRoutes: Route[] = [
     params: exclusionPageParamsSchema,
     query: exclusionPageQuerySchema,
     response: exclusionPageSchema,
-    handle: ({ pool, userId, params, query, now }) => getExclusionPage(pool, userId, { ...params, ...query }, now),
+    async handle({ pool, userId, params, query, now }) {
+      await consumeRateLimit(pool, RESOLUTIONS_PER_USER, userId);
+      return getExclusionPage(pool, userId, { ...params, ...query }, now);
+    },
   }),
   defineRoute({
     method: 'post',
@@ -68,6 +79,7 @@ export const matchingRoutes: Route[] = [
     body: profileEditSchema,
     response: meSchema,
     async handle({ pool, userId, body, now }) {
+      await consumeRateLimit(pool, RESOLUTIONS_PER_USER, userId);
       await applyProfileEdit(pool, userId, body, now);
       return getMe(pool, userId, now);
     },

@@ -159,3 +159,12 @@ describe('tips', () => {
     expect(appliedTypes).toEqual(new Set(['add_slot', 'set_distance']));
   });
 });
+
+it('refuses a user’s 61st resolution request in a minute', async () => {
+  const viewer = await createTestUser(server);
+  await Promise.all(Array.from({ length: 60 }, () => viewer.api.get('/exclusions').expect(200)));
+
+  const { body } = await viewer.api.get('/exclusions/level_gap');
+
+  expect(body.code).toBe('rate_limited');
+});
