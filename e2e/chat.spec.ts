@@ -57,6 +57,20 @@ for (const [outage, startOutage] of [
   });
 }
 
+test('the chat of the next match is readable offline without an earlier visit', async ({ town, openApp }) => {
+  const { ana, diego, chatPath } = await createAcceptedInvite(town);
+  const diegoPage = await openApp(diego, chatPath);
+  await sendChatMessage(diegoPage, 'Gate code 4812');
+  await expect(diegoPage.getByText(/· Sent$/)).toBeVisible();
+  const page = await openApp(ana);
+  await waitForStoredCache(page, '"sequence":1');
+  await setOffline(page, true);
+
+  await page.getByRole('button', { name: /^Next match/ }).click();
+
+  await expectMessages(page, ['Gate code 4812']);
+});
+
 test('an unconfirmed message is sent once after a restart', async ({ town, openApp, sql }) => {
   const { ana, chatPath } = await createAcceptedInvite(town);
   const page = await openApp(ana, chatPath);

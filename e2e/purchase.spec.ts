@@ -1,5 +1,5 @@
 import { expect, failRequests, test } from './support';
-import { pressInvite } from './support/invites';
+import { exhaustInviteLimit, exhaustInviteLimitOnSend, pressInvite } from './support/invites';
 
 test('a purchase unlocks the screen that led to the Paywall', async ({ town, openApp }) => {
   const ana = await town.createPlayer();
@@ -33,7 +33,7 @@ test.describe('with no invite left', () => {
     const page = await openApp(ana);
     await pressInvite(page, 'Marta');
     await page.getByRole('radio', { name: '21:00' }).click();
-    await sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [ana.id]);
+    await exhaustInviteLimitOnSend(page, sql, ana);
     await page.getByRole('button', { name: /^Send invite/ }).click();
 
     await page.getByRole('button', { name: /^Get Premium/ }).click();
@@ -45,7 +45,7 @@ test.describe('with no invite left', () => {
 
   test('closing the Paywall returns to Partner detail', async ({ town, openApp, sql }) => {
     const ana = await town.createPlayer();
-    await sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [ana.id]);
+    await exhaustInviteLimit(sql, ana);
     const page = await openApp(ana);
     await pressInvite(page, 'Marta');
 

@@ -131,6 +131,19 @@ test('the invite sheet without options', async ({ signIn, openApp, capture, t })
   await capture(errorPage, 'invite-sheet-not-cached');
 });
 
+test('the invite sheet with every time booked', async ({ signIn, openApp, capture, t }) => {
+  const [alex, marta] = [await signIn(ALEX), await signIn('marta@dupla.example')];
+  const page = await openApp(alex, `/partners/${marta.id}?invite=1`);
+  await page.route(OPTIONS_PATH, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replaceAll('"isTaken":false', '"isTaken":true') });
+  });
+  await page.reload();
+
+  await expect(page.getByText(t('invites:sheet.noFreeTime'))).toBeVisible();
+  await capture(page, 'invite-sheet-booked');
+});
+
 test('Report and Block', async ({ signIn, openApp, capture, t }) => {
   const name = 'Lucía';
   const page = await openApp(await signIn(ALEX), '/invites');

@@ -1,4 +1,4 @@
-import { expect, failRequests, test } from '../support';
+import { expect, failRequests, setOffline, test } from '../support';
 
 const ALEX = 'alex@dupla.example';
 const PURCHASE_BUTTON = { name: /49\.99/ };
@@ -32,6 +32,14 @@ for (const [billing, feedback, reason] of [
     await capture(page, `paywall-store-${billing}`);
   });
 }
+
+test('offline', async ({ signIn, openApp, capture, t }) => {
+  const page = await openApp(await signIn(ALEX), '/paywall?reason=profile');
+  await expect(page.getByRole('button', PURCHASE_BUTTON)).toBeVisible();
+  await setOffline(page, true);
+  await expect(page.getByText(t('paywall:offline'))).toBeVisible();
+  await capture(page, 'paywall-offline', { isFullHeight: true });
+});
 
 test('unconfirmed purchase', async ({ signIn, openApp, capture, t }) => {
   const page = await openApp(await signIn(ALEX), '/paywall?reason=profile');

@@ -76,6 +76,19 @@ for (const [state, hoursAgo] of [
   });
 }
 
+test('match that was not played', async ({ town, sql, openApp, capture, t }) => {
+  const { ana, inviteId } = await createStartedMatch(town, sql);
+  const page = await openApp(ana, `/result/${inviteId}`);
+  await page.getByRole('button', { name: t('results:notPlayed') }).click();
+  const confirmButton = page.getByRole('dialog').getByRole('button', { name: t('invites:cancel.notPlayed.action') });
+  await expect(confirmButton).toBeVisible();
+  await capture(page, 'result-not-played-sheet');
+
+  await confirmButton.click();
+  await expect(page.getByRole('heading', { name: t('results:states.not_confirmed.title') })).toBeVisible();
+  await capture(page, 'result-not-played');
+});
+
 test('result that is loading', async ({ town, sql, openApp, capture, t }) => {
   const { ana, inviteId } = await createStartedMatch(town, sql);
   const page = await openApp(ana, `/result/${inviteId}`, { pending: /result/ });

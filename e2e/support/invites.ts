@@ -5,6 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 
 import type { Player, Town } from './players';
+import type { RunSql } from './results';
 
 /** Sends an invite through the API, for the time and club that the invite sheet would preselect. */
 export async function postInvite(sender: Player, recipient: Player) {
@@ -34,4 +35,21 @@ export async function sendInviteFromToday(page: Page, firstName: string) {
 export async function openOutgoingInvites(page: Page) {
   await page.getByRole('button', { name: /^Invites/ }).click();
   await page.getByRole('tab', { name: /^Outgoing/ }).click();
+}
+
+/** Dates the counter tomorrow, which the server treats as current in every time zone. */
+export function exhaustInviteLimit(sql: RunSql, player: Player) {
+  return sql('INSERT INTO invite_counters (user_id, date, count) VALUES ($1, current_date + 1, 3)', [player.id]);
+}
+
+/** Exhausts the limit while the next invite is in flight, so that only the server's refusal can tell the app. */
+export function exhaustInviteLimitOnSend(page: Page, sql: RunSql, player: Player) {
+  return page.route(
+    ({ pathname, search }) => pathname === '/invites' && search === '',
+    async (route) => {
+      await exhaustInviteLimit(sql, player);
+      await route.fallback();
+    },
+    { times: 1 },
+  );
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Player, Town } from './players';
 
-type RunSql = <Row extends object>(text: string, values?: unknown[]) => Promise<Row[]>;
+export type RunSql = <Row extends object>(text: string, values?: unknown[]) => Promise<Row[]>;
 
 /** Creates Ana and Ben with an accepted match that started `hoursAgo` hours ago. Ana prefers the right side. */
 export async function createStartedMatch(town: Town, sql: RunSql, hoursAgo = 2) {

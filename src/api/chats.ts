@@ -71,6 +71,11 @@ export function useLatestMessages(chatId: string): UseQueryResult<Message[]> {
   return useQuery(createLatestMessagesQuery(chatId));
 }
 
+/** Caches the latest messages of a chat that has not been opened, so that it is readable offline. */
+export function prefetchLatestMessages(chatId: string): Promise<void> {
+  return queryClient.prefetchQuery({ ...createLatestMessagesQuery(chatId), staleTime: Infinity });
+}
+
 /** Fetches the page before a sequence number. It is a mutation so that the page stays out of the stored cache. */
 export function useFetchEarlierMessages(chatId: string): UseMutationResult<Message[], Error, number> {
   return useMutation({ mutationFn: async (before: number) => (await fetchMessagePage(chatId, { before })).messages });

@@ -11,6 +11,7 @@ import { advanceInvite } from '@/lib/inviteTimeline';
 import { moment } from '@/lib/moment';
 import type { QueuedRequest } from '@/store/offlineQueue';
 
+import { prefetchLatestMessages } from './chats';
 import { apiClient } from './client';
 import { useMe } from './me';
 import { CURSOR_PAGING } from './paging';
@@ -71,10 +72,11 @@ function createListQuery(direction: InviteDirection): InviteListQuery {
   };
 }
 
-/** Also refreshes outdated lists, so that both tabs of Invites open offline without an earlier visit. */
+/** Also caches both invite lists and the next match's chat, so that they open offline without an earlier visit. */
 async function fetchInviteSummary(): Promise<Schemas['InviteSummary']> {
   const { data } = await apiClient.get<Schemas['InviteSummary']>('/invites/summary');
   if (data.nextMatch) cacheInvite(data.nextMatch);
+  if (data.nextMatch?.chatId) void prefetchLatestMessages(data.nextMatch.chatId);
   for (const direction of ['incoming', 'outgoing'] as const) {
     void queryClient.prefetchInfiniteQuery({ ...createListQuery(direction), staleTime: LIST_PREFETCH_STALE_TIME_MS });
   }

@@ -46,5 +46,6 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
 
 const styles = StyleSheet.create({
   plan: { flex: 1, gap: spacing.xxs },
-  heading: { minHeight: sizes.tag },
+  // Growing keeps the prices aligned when one heading wraps.
+  heading: { flexGrow: 1, alignContent: 'flex-start', minHeight: sizes.tag },
 });
