@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getCurrentUrl, mockApi } from '../support';
+import { getCurrentUrl, mockApi, pressButton } from '../support';
 import { buildMatch, installTestClock, mockInvites, mockSummary } from './fixtures';
-import { pressButton, renderInvites, selectMenuAction } from './renderInvites';
+import { renderInvites, selectMenuAction } from './renderInvites';
 
 installTestClock();
 beforeEach(() => {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { apiError, device, mockApi } from '../support';
+import { apiError, device, mockApi, pressButton } from '../support';
 import { buildInvite, buildMatch, installTestClock, mockInvites, mockSummary } from './fixtures';
-import { pressButton, renderInvites } from './renderInvites';
+import { renderInvites } from './renderInvites';
 
 installTestClock();
 beforeEach(() => {

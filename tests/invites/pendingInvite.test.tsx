@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { updatePreferences } from '@/store/preferences';
 
-import { apiError, getCurrentUrl, getRequests, mockApi } from '../support';
+import { apiError, getCurrentUrl, getRequests, mockApi, pressButton } from '../support';
 import { buildInvite, buildMatch, installTestClock, mockInvites, mockSummary } from './fixtures';
-import { pressButton, renderInvites, selectMenuAction } from './renderInvites';
+import { renderInvites, selectMenuAction } from './renderInvites';
 
 installTestClock();
 beforeEach(() => {

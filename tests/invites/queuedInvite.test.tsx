@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { flushOfflineQueue } from '@/api/flushOfflineQueue';
 import { inviteRequests } from '@/api/invites';
 
-import { apiError, getCurrentUrl, getRequests, mockApi, setOffline } from '../support';
+import { apiError, getCurrentUrl, getRequests, mockApi, pressButton, setOffline } from '../support';
 import { buildInvite, installTestClock, mockInvites, mockSummary } from './fixtures';
-import { pressButton, renderInvites } from './renderInvites';
+import { renderInvites } from './renderInvites';
 
 installTestClock();
 beforeEach(() => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import PaywallScreen from '@/app/(main)/paywall';
 
-import { apiError, buildMe, getRequests, mockApi, renderScreen, setOffline } from '../support';
+import { apiError, buildMe, getRequests, mockApi, pressButton, renderScreen, setOffline } from '../support';
 
 const PURCHASE_ROUTE = 'POST /me/subscription/purchase';
 const RESTORE_ROUTE = 'POST /me/subscription/restore';
@@ -16,10 +16,6 @@ const PAID_STATUS = {
 function renderPaywall(options: Parameters<typeof renderScreen>[1] = {}, status: object = FREE_STATUS) {
   mockApi('GET /me/subscription', status);
   renderScreen(<PaywallScreen />, { route: 'paywall', ...options });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('the offer', () => {

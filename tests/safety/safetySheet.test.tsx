@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { SafetySheet } from '@/components/safety/SafetySheet';
 
-import { getRequests, mockApi, networkError, renderScreen } from '../support';
+import { getRequests, mockApi, networkError, pressButton, renderScreen } from '../support';
 
 function OpenSheet({ onBlocked }: { onBlocked?: () => void }) {
   const [isVisible, setIsVisible] = useState(true);
@@ -12,8 +12,6 @@ function OpenSheet({ onBlocked }: { onBlocked?: () => void }) {
     <SafetySheet player={player} isVisible={isVisible} onClose={() => setIsVisible(false)} onBlocked={onBlocked} />
   );
 }
-
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function submitReport() {
   await pressButton('Report Omar');

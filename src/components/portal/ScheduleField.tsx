@@ -2,31 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, FieldError, IconText, Row, SectionLabel, Stack, Text } from '@/components/ui';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { Card, FieldError, IconText, SectionLabel, Stack } from '@/components/ui';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { resolveEventEnd, type EventForm } from '@/lib/eventForm';
 import { moment } from '@/lib/moment';
-import { useServices } from '@/services/context';
-import type { DateTimePickerProps } from '@/services/types';
-
-const PICKER_COLUMN = { width: '66%' } as const;
-
-function PickerRow(pickerProps: DateTimePickerProps): ReactElement {
-  const { DateTimePicker } = useServices();
-
-  return (
-    <Row>
-      <Stack flex>
-        <Text aria-hidden variant="bodyStrong">
-          {pickerProps.accessibilityLabel}
-        </Text>
-      </Stack>
-      <Stack style={PICKER_COLUMN}>
-        <DateTimePicker {...pickerProps} />
-      </Stack>
-    </Row>
-  );
-}
 
 /** The date, start and end of an event, on the clock of `timeZone`. */
 export function ScheduleField({ control, timeZone }: { control: Control<EventForm>; timeZone: string }): ReactElement {
@@ -51,15 +31,15 @@ export function ScheduleField({ control, timeZone }: { control: Control<EventFor
     <Stack gap="sm">
       <SectionLabel label={t('eventForm.when')} />
       <Card gap="sm">
-        <PickerRow
+        <DateTimeRow
           {...startProps}
           mode="date"
           accessibilityLabel={t('eventForm.date')}
           minimumDate={moment.tz(timeZone).startOf('day').toDate()}
         />
-        <PickerRow {...startProps} mode="time" accessibilityLabel={t('eventForm.start')} />
+        <DateTimeRow {...startProps} mode="time" accessibilityLabel={t('eventForm.start')} />
         <FieldError message={startState.error && t('errors.event_start_in_past')} />
-        <PickerRow
+        <DateTimeRow
           mode="time"
           accessibilityLabel={t('eventForm.end')}
           value={end}
