@@ -9,7 +9,7 @@ import { useRealtime } from '@/realtime/useRealtime';
 import { FakeSocketServer } from '../../dev/fakes/socketServer';
 import { mockApi, renderScreen } from '../support';
 
-export const ANA_ID = 'user-ana';
+const ANA_ID = 'user-ana';
 export const DIEGO_ID = 'user-diego';
 export const CHAT_ID = 'chat-1';
 

@@ -38,6 +38,7 @@ export function PremiumHistory(): ReactElement {
         header={<AnalyticsSection hasListFailed={history.isError} />}
         empty={
           <EmptyState
+            isBelowContent
             icon="stats-chart"
             tone="premium"
             title={t('empty.title')}

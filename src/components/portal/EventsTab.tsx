@@ -51,6 +51,7 @@ export function EventsTab({ header, onShowSignups }: EventsTabProps): ReactEleme
         skeleton={<SkeletonCards />}
         empty={
           <EmptyState
+            isBelowContent
             icon="trophy"
             tone="club"
             title={t(`events.${period}.empty`)}

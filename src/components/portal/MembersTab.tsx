@@ -50,9 +50,15 @@ export function MembersTab({ header, memberCount }: { header: ReactNode; memberC
         }
         empty={
           searchText ? (
-            <EmptyState icon="search" tone="neutral" title={t('members.noMatch')} message={t('members.noMatchHint')} />
+            <EmptyState
+              isBelowContent
+              icon="search"
+              tone="neutral"
+              title={t('members.noMatch')}
+              message={t('members.noMatchHint')}
+            />
           ) : (
-            <EmptyState icon="people" title={t('members.empty')} message={t('members.emptyHint')} />
+            <EmptyState isBelowContent icon="people" title={t('members.empty')} message={t('members.emptyHint')} />
           )
         }
       />

@@ -99,7 +99,13 @@ export function SignupsTab({ header, selectedEventId, onSelect }: SignupsTabProp
         </>
       }
       empty={
-        <EmptyState icon="clipboard" tone="club" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)} />
+        <EmptyState
+          isBelowContent
+          icon="clipboard"
+          tone="club"
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+        />
       }
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, ChipRow, FieldError, StarsInput, Text } from '@/components/ui';
+import { Card, Chip, ChipRow, FieldError, Stack, StarsInput, Text } from '@/components/ui';
 import { RATING_TAGS, type RatingTag, type ResultFormValues } from '@/lib/resultForm';
 
 type RatingFieldsProps = { control: Control<ResultFormValues>; partnerName: string };
@@ -24,14 +24,16 @@ export function RatingFields({ control, partnerName }: RatingFieldsProps): React
         {title}
       </Text>
       <StarsInput label={title} value={stars.field.value} onChange={stars.field.onChange} />
-      <FieldError message={stars.fieldState.error?.message} />
+      <Stack align="center">
+        <FieldError message={stars.fieldState.error?.message} />
+      </Stack>
       <ChipRow isCentered>
         {RATING_TAGS.map((tag) => (
           <Chip
             key={tag}
             role="checkbox"
             label={t(`tags.${tag}`)}
-            icon={tagsField.value.includes(tag) ? 'checkmark' : undefined}
+            icon={tagsField.value.includes(tag) ? 'checkmark' : 'add'}
             isSelected={tagsField.value.includes(tag)}
             onPress={() => toggleTag(tag)}
           />
