@@ -10,6 +10,7 @@ import {
 
 import { apiClient } from './client';
 import { setCachedMe, type Me } from './me';
+import { CURSOR_PAGING } from './paging';
 import { invalidateResources } from './queryClient';
 import type { Schemas } from './types';
 
@@ -27,8 +28,7 @@ export function useExclusionPages(code: Schemas['ExclusionCode']): UseInfiniteQu
     queryKey: ['exclusions', code],
     queryFn: async ({ pageParam }) =>
       (await apiClient.get<ExclusionPage>(`/exclusions/${code}`, { params: { cursor: pageParam } })).data,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 

@@ -31,6 +31,7 @@ export function ClubPinField({ value, onChange, error, city, knownPosition }: Cl
   return (
     <Stack gap="sm">
       <SectionLabel label={t('addClub.position')} />
+      <FieldError message={error} />
       <IconText icon="eye" text={t('addClub.publicNote')} color="textSecondary" iconColor="textSecondary" />
       <Row wrap>
         <Button
@@ -51,7 +52,6 @@ export function ClubPinField({ value, onChange, error, city, knownPosition }: Cl
           />
         )}
       </Row>
-      <FieldError message={error} />
       {!value && <PositionNotice status={status} alternative={t('addClub.pinInstead')} />}
       {value && (
         <IconText icon="checkmark-circle" variant="captionStrong" color="primary" text={t('addClub.positionSet')} />

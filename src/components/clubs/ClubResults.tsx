@@ -72,7 +72,7 @@ export function ClubResults({
     );
   }
   return (
-    <QueryView query={query} skeleton={<SkeletonRows count={4} />}>
+    <QueryView query={query} skeleton={<SkeletonRows count={4} />} isBelowContent>
       {renderClubs}
     </QueryView>
   );

@@ -6,9 +6,9 @@ import { useErrorText } from '@/i18n/useErrorText';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
-type ErrorStateProps = { error: Error; onRetry: () => void; isRetrying?: boolean };
+type ErrorStateProps = { error: Error; onRetry: () => void; isRetrying?: boolean; isBelowContent?: boolean };
 
-export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry, isRetrying, isBelowContent }: ErrorStateProps): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const getErrorText = useErrorText();
   const message = getErrorText(error);
@@ -16,6 +16,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): Rea
 
   return (
     <EmptyState
+      isBelowContent={isBelowContent}
       icon="alert"
       tone="danger"
       title={t('loadFailed')}

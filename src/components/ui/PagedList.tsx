@@ -66,7 +66,7 @@ export function PagedList<Item>({
       contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
+        <QueryView query={query} skeleton={skeleton} isBelowContent={!!header}>
           {() => empty}
         </QueryView>
       }

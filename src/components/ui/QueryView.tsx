@@ -12,11 +12,17 @@ import { SkeletonRows } from './SkeletonRows';
 type QueryViewProps<Data> = {
   query: QueryState<Data>;
   skeleton?: ReactNode;
+  isBelowContent?: boolean;
   children: (data: Data) => ReactNode;
 };
 
 /** Renders a query's data when there is any, cached data included; otherwise the reason that there is none. */
-export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  isBelowContent,
+  children,
+}: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const retry = (): void => void query.refetch();
 
@@ -24,6 +30,7 @@ export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }
   if (getErrorCode(query.error) === 'network_error') {
     return (
       <EmptyState
+        isBelowContent={isBelowContent}
         icon="cloud-offline"
         tone="neutral"
         title={t('offline.title')}
@@ -32,7 +39,10 @@ export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }
       />
     );
   }
-  if (query.error) return <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} />;
+  if (query.error)
+    return (
+      <ErrorState error={query.error} onRetry={retry} isRetrying={query.isFetching} isBelowContent={isBelowContent} />
+    );
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
       {skeleton}
