@@ -32,7 +32,7 @@ export function useSendInvite({ onSubmitted, onLimitReached }: InviteCallbacks):
     showToast({
       tone: status === 'sent' ? 'success' : 'info',
       message: t(`sheet.${status}`, { name }),
-      action: { label: t('sheet.view'), onPress: () => router.push('/invites?tab=outgoing') },
+      action: { label: t('sheet.view'), onPress: () => router.navigate('/invites?tab=outgoing') },
     });
   }
 
