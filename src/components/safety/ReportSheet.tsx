@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useReportPlayer } from '@/api/safety';
 import type { Schemas } from '@/api/types';
@@ -18,10 +20,14 @@ type ReportSheetProps = {
   onBlock: () => void;
 };
 
-/** Keeps its draft when it is closed, until the report is sent. */
+/**
+ * Keeps its draft when it is closed, until the report is sent.
+ * The unselected reasons are hidden while the keyboard is open, which keeps the note above it.
+ */
 export function ReportSheet({ player, isVisible, onClose, onBlock }: ReportSheetProps): ReactElement {
   const { t } = useTranslation('safety');
   const report = useReportPlayer();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { control, handleSubmit, reset, formState } = useForm<ReportValues>({ defaultValues: { note: '' } });
 
   function finishReport(): void {
@@ -30,9 +36,10 @@ export function ReportSheet({ player, isVisible, onClose, onBlock }: ReportSheet
     showToast({ tone: 'success', message: t('report.done'), action: { label: t('block.confirm'), onPress: onBlock } });
   }
 
-  const submitReport = handleSubmit((values) =>
-    report.mutate({ ...values, reportedId: player.id }, { onSuccess: finishReport }),
-  );
+  function submitReport(): void {
+    Keyboard.dismiss();
+    void handleSubmit((values) => report.mutate({ ...values, reportedId: player.id }, { onSuccess: finishReport }))();
+  }
 
   return (
     <Sheet
@@ -44,7 +51,7 @@ export function ReportSheet({ player, isVisible, onClose, onBlock }: ReportSheet
         <>
           {formState.errors.reason && <FieldError message={t('report.reasonRequired')} />}
           <ErrorNotice error={report.error} />
-          <Button label={t('report.submit')} isLoading={report.isPending} onPress={() => void submitReport()} />
+          <Button label={t('report.submit')} isLoading={report.isPending} onPress={submitReport} />
         </>
       }
     >
@@ -54,7 +61,7 @@ export function ReportSheet({ player, isVisible, onClose, onBlock }: ReportSheet
         rules={{ required: true }}
         render={({ field }) => (
           <Stack gap="sm" role="radiogroup" aria-label={t('report.reason')}>
-            {REASONS.map((reason) => (
+            {REASONS.filter((reason) => !isKeyboardVisible || reason === field.value).map((reason) => (
               <OptionCard
                 key={reason}
                 title={t(`report.reasons.${reason}`)}
