@@ -14,8 +14,8 @@ test('a newcomer signs in, onboards, invites a partner and chats in Spanish', as
 
   await test.step('sign in and onboard', async () => {
     const onboarding = createOnboardingDriver(anaPage, t);
-    await onboarding.requestCode('ana@example.com');
-    const [email] = await waitForEmails('ana@example.com');
+    await onboarding.requestCode('ana.garcia@example.com');
+    const [email] = await waitForEmails('ana.garcia@example.com');
     await onboarding.enterCode(email!.code!);
     await onboarding.openClubsStep();
     await onboarding.finishWithClub('Club Marina');

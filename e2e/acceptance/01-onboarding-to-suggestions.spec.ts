@@ -6,8 +6,8 @@ test('Onboarding to suggestions', async ({ town, openApp, waitForEmails, t }) =>
   const page = await openApp(null);
   const onboarding = createOnboardingDriver(page, t);
 
-  await onboarding.requestCode('ana@example.com');
-  const [email] = await waitForEmails('ana@example.com');
+  await onboarding.requestCode('newcomer@example.com');
+  const [email] = await waitForEmails('newcomer@example.com');
   await onboarding.enterCode(email!.code!);
   await onboarding.openClubsStep();
   await onboarding.finishWithClub('Club Marina');
