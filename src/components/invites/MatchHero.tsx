@@ -45,7 +45,7 @@ export function MatchHero({
           <Text variant="subheading" color="onPrimary" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" color="onPrimarySecondary" numberOfLines={1}>
+          <Text variant="caption" color="onPrimarySecondary" numberOfLines={2}>
             {caption}
           </Text>
         </Stack>

@@ -47,5 +47,5 @@ export function PlanPicker({ products, selectedId, onSelect }: PlanPickerProps):
 const styles = StyleSheet.create({
   plan: { flex: 1, gap: spacing.xxs },
   // Growing keeps the prices aligned when one heading wraps.
-  heading: { flexGrow: 1, alignContent: 'flex-start', minHeight: sizes.tag },
+  heading: { flexGrow: 1, alignContent: 'stretch', minHeight: sizes.tag },
 });
