@@ -15,7 +15,7 @@ const MAX_FULL_HEIGHT = 3000;
 
 /** Scales text, but not icons or layout, as a phone's text size setting does. Cancelling the animations undoes it. */
 function scaleText(textScale: number) {
-  const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')]
+  const texts = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')]
     .map((element) => ({ element, style: getComputedStyle(element) }))
     .filter(({ style }) => !/ionicons/i.test(style.fontFamily))
     .map(({ element, style }) => ({

@@ -70,6 +70,6 @@ export function ResolutionSummary({ resolution }: { resolution: Schemas['Resolut
 const styles = StyleSheet.create({
   swatch: { width: sizes.dot, height: sizes.dot, borderRadius: radii.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  legendItem: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.xs },
+  legendItem: { width: '50%', paddingRight: spacing.xs },
   legendText: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { useDateFormat } from '@/i18n/useDateFormat';
 import { moment } from '@/lib/moment';
 import { borderWidths, colors, maxFontScales, radii, spacing } from '@/theme';
 
-// A longer name would wrap the greeting at the larger size, as would a narrower phone.
+// A longer name would wrap the greeting at the larger size, as would a narrower phone or enlarged text.
 const MAX_LARGE_NAME_LENGTH = 6;
 const MIN_LARGE_GREETING_WIDTH = 375;
 
@@ -24,8 +24,8 @@ export function TodayHeader({ me }: { me: Me }): ReactElement {
   const { formatLongDate, deviceTimeZone } = useDateFormat();
   const now = moment().tz(deviceTimeZone);
   const [firstName = ''] = (me.displayName ?? '').split(' ');
-  const { width } = useWindowDimensions();
-  const isLarge = width >= MIN_LARGE_GREETING_WIDTH && firstName.length <= MAX_LARGE_NAME_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isLarge = width / fontScale >= MIN_LARGE_GREETING_WIDTH && firstName.length <= MAX_LARGE_NAME_LENGTH;
 
   return (
     <Row gap="md" style={styles.header}>
