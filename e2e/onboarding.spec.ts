@@ -42,6 +42,14 @@ test('lets the first player in a country add a club and finish', async ({ signIn
   });
 });
 
+test('brings the women-only switch into view when Woman is chosen', async ({ signIn, openApp, t }) => {
+  const page = await openApp(await signIn());
+
+  await createOnboardingDriver(page, t).chooseOption('Woman');
+
+  await expect(page.getByRole('switch', { name: 'Only match me with women' })).toBeInViewport({ ratio: 1 });
+});
+
 test('suggests only women to a woman who chose women-only in onboarding', async ({ town, signIn, openApp, t }) => {
   await town.createPlayer({ displayName: 'Marta', gender: 'woman' });
   await town.createPlayer({ displayName: 'Diego', gender: 'man' });

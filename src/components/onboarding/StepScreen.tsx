@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,10 +13,16 @@ import { convertFormToProfileInput, type ProfileForm } from '@/lib/profileForm';
 import { StepHeader } from './StepHeader';
 import { ONBOARDING_STEPS, type StepIndex } from './steps';
 
-type StepScreenProps = { stepIndex: StepIndex; summary?: { title: string; caption: string }; children: ReactNode };
+type StepScreenProps = {
+  stepIndex: StepIndex;
+  summary?: { title: string; caption: string };
+  /** Scrolls to the end on becoming true, to show a field that an answer has added there. */
+  shouldScrollToEnd?: boolean;
+  children: ReactNode;
+};
 
 /** The frame of a step. Its button validates the step, then opens the next one or saves the profile. */
-export function StepScreen({ stepIndex, summary, children }: StepScreenProps): ReactElement {
+export function StepScreen({ stepIndex, summary, shouldScrollToEnd, children }: StepScreenProps): ReactElement {
   const { t } = useTranslation('onboarding');
   const form = useFormContext<ProfileForm>();
   const timeZone = useDeviceTimeZone();
@@ -24,6 +30,10 @@ export function StepScreen({ stepIndex, summary, children }: StepScreenProps): R
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const step = ONBOARDING_STEPS[stepIndex];
   const nextStep = ONBOARDING_STEPS[stepIndex + 1];
+
+  useEffect(() => {
+    if (shouldScrollToEnd) scrollRef.current?.scrollToEnd();
+  }, [shouldScrollToEnd]);
 
   // A deep link can skip a step, which leaves its fields invalid.
   const submitProfile = form.handleSubmit(

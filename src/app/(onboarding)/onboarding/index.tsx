@@ -9,7 +9,7 @@ export default function LevelStepScreen(): ReactElement {
   const genderPreference = useProfileField('genderPreference');
 
   return (
-    <StepScreen stepIndex={0}>
+    <StepScreen stepIndex={0} shouldScrollToEnd={genderPreference.value.gender === 'woman'}>
       <NameField {...displayName} />
       <LevelField {...level} />
       <GenderField {...genderPreference} />
