@@ -3,6 +3,7 @@ import { render } from '@testing-library/react-native';
 import { createPhoneServices } from '@/services/phoneServices';
 
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { isMapKeyMissing: { ios: true, android: true } } } }));
 
 it('reports failed tiles at once in a build without a map key', () => {
