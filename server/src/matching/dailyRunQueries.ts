@@ -41,7 +41,7 @@ export async function findTimeZones(db: Database): Promise<string[]> {
   return rows.map(({ timeZone }) => timeZone);
 }
 
-/** Returns the bounding box of the due viewers in each grid cell that has any. */
+/** Returns the bounding box of the due viewers in each grid cell that contains one. */
 export async function findDueRegions(db: Database, scope: RunScope): Promise<BoundingBox[]> {
   const { rows } = await db.query<BoundingBox>(
     `SELECT min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east ${FROM_DUE_VIEWERS}
