@@ -6,7 +6,13 @@ export type Toast = {
   action?: { label: string; onPress: () => void };
 };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+type ToastState = {
+  toast: Toast | null;
+  /** True while a full-screen modal draws the toast instead of the root layout. */
+  isModalHostMounted: boolean;
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, isModalHostMounted: false }));
 
 /** Replaces the current toast. An open sheet covers toasts, so a sheet shows its errors inline. */
 export function showToast(toast: Toast): void {

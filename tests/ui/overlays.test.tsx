@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
-import { ActionSheet, Button, Screen, Sheet, showToast, Text } from '@/components/ui';
+import { ActionSheet, Button, Confirmation, Screen, Sheet, showToast, Text } from '@/components/ui';
 
 import { renderScreen } from '../support';
 
@@ -79,4 +79,13 @@ it('runs a toast’s action', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('draws a toast inside an open confirmation', () => {
+  const action = { label: 'Done', onPress: jest.fn() };
+  renderScreen(<Confirmation isVisible title="Game on!" primaryAction={action} onClose={jest.fn()} />);
+
+  act(() => showToast({ message: 'Added to your calendar' }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Added to your calendar')).toBeOnTheScreen();
 });

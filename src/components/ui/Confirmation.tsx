@@ -12,6 +12,7 @@ import { Icon, type IconName } from './Icon';
 import { RiseIn } from './RiseIn';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 import { useModalPresence } from './useModalPresence';
 
 type ConfirmationProps = {
@@ -83,6 +84,7 @@ export function Confirmation({
           {secondaryAction && <Button variant="onPrimary" {...secondaryAction} />}
         </Stack>
       </GreenSurface>
+      <ToastHost isInModal />
     </Modal>
   );
 }

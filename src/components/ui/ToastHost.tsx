@@ -17,11 +17,17 @@ const DURATION_WITH_ACTION_MS = 8000;
 const BOTTOM_BAR_CLEARANCE = sizes.button + spacing.xxl;
 const ICONS = { success: 'checkmark-circle', error: 'alert-circle', info: 'information-circle' } as const;
 
-/** Draws the current toast. Mounted once, after the navigator. */
-export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+/** Draws the current toast. The root layout mounts one, and a full-screen modal another, which takes over. */
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }): ReactElement | null {
+  const toast = useToastStore((state) => (state.isModalHostMounted === isInModal ? state.toast : null));
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!isInModal) return undefined;
+    useToastStore.setState({ isModalHostMounted: true });
+    return () => useToastStore.setState({ isModalHostMounted: false });
+  }, [isInModal]);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -32,13 +38,15 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, tone = 'success', action } = toast;
 
+  const position = isInModal ? { top: insets.top + spacing.md } : { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE };
+
   function handleAction(): void {
     hideToast();
     action?.onPress();
   }
 
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+    <KeyboardStickyView style={[styles.host, position]}>
       <RiseIn key={message} style={[styles.toast, tone === 'error' && styles.error]}>
         <Icon name={ICONS[tone]} color={tone === 'error' ? 'onPrimary' : 'highlight'} />
         <View accessible role="alert" style={styles.message}>
