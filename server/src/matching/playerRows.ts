@@ -2,7 +2,7 @@ import type { Coordinates } from '../coordinates.ts';
 import { COACHING_NEEDS, COMMUNICATION_PREFERENCES, SIDES, STYLES } from '../profiles/attributes.ts';
 import { DECLINE_EXCLUSION_DAYS, INACTIVITY_DAYS } from './eligibility.ts';
 import { convertToPosition, type Position } from './geography.ts';
-import { PLAYER_STATUSES, type Player, type Relation } from './player.ts';
+import { PLAYER_STATUSES, type Player, type Relation, type Traits } from './player.ts';
 
 // Every fragment in this file reads the current instant from $1. Intervals are in hours, because
 // an interval in days depends on the connection's time zone.
@@ -17,34 +17,61 @@ export const PLAYER_STATUS_SQL = `
     ELSE 'active'
   END`;
 
+// The driver's cost is per field, so the seven fields with few distinct values travel as one.
 export const PLAYER_COLUMNS = `
-  profiles.user_id AS id, level_rating AS "levelRating", style, side, coaching, communication,
-  availability_mask AS "availabilityMask", profiles.lat, profiles.lon, ${PLAYER_STATUS_SQL} AS status,
-  gender IS NOT DISTINCT FROM 'woman' AS "isWoman", is_women_only AS "isWomenOnly"`;
+  profiles.user_id AS id, level_rating AS "levelRating", availability_mask AS "availabilityMask",
+  profiles.lat, profiles.lon,
+  concat_ws(' ', style, side, coaching, communication, ${PLAYER_STATUS_SQL},
+    gender IS NOT DISTINCT FROM 'woman', is_women_only) AS categories`;
 
-export type PlayerRow = Omit<Player, keyof Position> & Coordinates;
+export type PlayerRow = Pick<Player, 'id' | 'levelRating' | 'availabilityMask'> & Coordinates & { categories: string };
 
-/** Returns the shared constant equal to `value`. The driver allocates a string per field, and those compare slowly. */
-function internValue<Value extends string>(value: Value, constants: readonly Value[]): Value {
-  return constants[constants.indexOf(value)] as Value;
+type Categories = Traits & Pick<Player, 'status' | 'isWoman' | 'isWomenOnly'>;
+
+/** Holds at most one entry per combination of values: 1,296. */
+const categoriesByText = new Map<string, Categories>();
+
+/** Returns the shared constant equal to `value`, which compares faster than a string from the driver. */
+function internValue<Value extends string>(value: string | undefined, constants: readonly Value[]): Value {
+  return constants.find((constant) => constant === value) as Value;
+}
+
+function parseCategories(text: string): Categories {
+  const [style, side, coaching, communication, status, isWoman, isWomenOnly] = text.split(' ');
+  return {
+    style: internValue(style, STYLES),
+    side: internValue(side, SIDES),
+    coaching: internValue(coaching, COACHING_NEEDS),
+    communication: internValue(communication, COMMUNICATION_PREFERENCES),
+    status: internValue(status, PLAYER_STATUSES),
+    isWoman: isWoman === 't',
+    isWomenOnly: isWomenOnly === 't',
+  };
+}
+
+function getCategories(text: string): Categories {
+  if (!categoriesByText.has(text)) categoriesByText.set(text, parseCategories(text));
+  return categoriesByText.get(text) as Categories;
 }
 
 export function convertToPlayer(row: PlayerRow): Player {
+  const { id, levelRating, availabilityMask } = row;
   const { x, y, z } = convertToPosition(row);
+  const { style, side, coaching, communication, status, isWoman, isWomenOnly } = getCategories(row.categories);
   return {
-    id: row.id,
-    levelRating: row.levelRating,
-    availabilityMask: row.availabilityMask,
+    id,
+    levelRating,
+    availabilityMask,
     x,
     y,
     z,
-    style: internValue(row.style, STYLES),
-    side: internValue(row.side, SIDES),
-    coaching: internValue(row.coaching, COACHING_NEEDS),
-    communication: internValue(row.communication, COMMUNICATION_PREFERENCES),
-    status: internValue(row.status, PLAYER_STATUSES),
-    isWoman: row.isWoman,
-    isWomenOnly: row.isWomenOnly,
+    style,
+    side,
+    coaching,
+    communication,
+    status,
+    isWoman,
+    isWomenOnly,
   };
 }
 

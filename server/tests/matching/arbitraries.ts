@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { convertToPlayer } from '../../src/matching/playerRows.ts';
+import { convertToPosition } from '../../src/matching/geography.ts';
 import { COACHING_NEEDS, COMMUNICATION_PREFERENCES, SIDES, STYLES } from '../../src/profiles/attributes.ts';
 import { deleteAllRows } from '../support/testDatabase.ts';
 import type { TestServer } from '../support/testServer.ts';
@@ -36,8 +36,12 @@ export function createPlayerRowArbitrary(
     .map(({ gender, ...row }) => ({ ...row, isWoman: gender !== 'man', isWomenOnly: gender === 'women_only' }));
 }
 
+export function convertToPlayer(row) {
+  return { ...row, ...convertToPosition(row) };
+}
+
 export function convertToViewer(row, relations = new Map()) {
-  return { ...convertToPlayer(row), maxDistanceKm: row.maxDistanceKm, relations };
+  return { ...convertToPlayer(row), relations };
 }
 
 /** Empties the database, then inserts a user and a profile for each generated row. */

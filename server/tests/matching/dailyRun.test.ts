@@ -3,11 +3,10 @@ import { promisify } from 'node:util';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { runDailySuggestions } from '../../src/matching/dailyRun.ts';
-import { convertToPlayer } from '../../src/matching/playerRows.ts';
 import { getCandidateIds, selectTopCandidates } from '../../src/matching/ranking.ts';
 import { createTestBlock, createTestUser, createTestUsers } from '../support/factories.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
-import { createPlayerRowArbitrary, replacePopulation, convertToViewer } from './arbitraries.ts';
+import { convertToPlayer, createPlayerRowArbitrary, replacePopulation, convertToViewer } from './arbitraries.ts';
 import { getStoredList, getSuggestedIds } from './support.ts';
 
 const server = await startTestServer();

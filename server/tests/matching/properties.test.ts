@@ -3,12 +3,11 @@ import { expect, it } from 'vitest';
 import { calculateCompatibility } from '../../src/matching/compatibility.ts';
 import { getExclusionCode, getVisibility } from '../../src/matching/eligibility.ts';
 import { calculateFactorValues, FACTORS } from '../../src/matching/factors.ts';
-import { convertToPlayer } from '../../src/matching/playerRows.ts';
 import { createPrunedSelector } from '../../src/matching/prunedRanking.ts';
 import { getCandidateIds, selectTopCandidates } from '../../src/matching/ranking.ts';
 import { FACTOR_WEIGHTS } from '../../src/matching/score.ts';
 import { createCandidateIndex } from '../../src/matching/candidateIndex.ts';
-import { createPlayerRowArbitrary, convertToViewer } from './arbitraries.ts';
+import { convertToPlayer, createPlayerRowArbitrary, convertToViewer } from './arbitraries.ts';
 import { createPlayer, createViewer } from './support.ts';
 
 const SEED = 1;
