@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* A sheet opened from a link takes the focus, and a phone draws no ring around it. */
+      [tabindex='-1']:focus-visible,
+      [role='dialog']:focus-visible {
+        outline: none;
+      }
       /* A wide window shows a phone-sized column. The transform keeps sheets, which are fixed, inside it. */
       @media (min-width: 600px) {
         html {
