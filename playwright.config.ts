@@ -29,7 +29,8 @@ export default defineConfig<object, WorkerOptions>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'bench/**'] },
+    { name: 'bench', testDir: 'e2e/bench', use: { isSeeded: true } },
     { name: 'screenshots-en', ...SCENES, use: SCENE_OPTIONS },
     { name: 'screenshots-fr-small', ...SCENES, use: { ...SCENE_OPTIONS, locale: 'fr-FR', viewport: SMALL_PHONE } },
     { name: 'screenshots-large-text', ...SCENES, use: { ...SCENE_OPTIONS, textScale: 1.3 } },
