@@ -1,7 +1,7 @@
 import type { Coordinates } from '../coordinates.ts';
 import { COACHING_NEEDS, COMMUNICATION_PREFERENCES, SIDES, STYLES } from '../profiles/attributes.ts';
 import { DECLINE_EXCLUSION_DAYS, INACTIVITY_DAYS } from './eligibility.ts';
-import { convertToPosition, type Position } from './geography.ts';
+import { convertToPosition } from './geography.ts';
 import { PLAYER_STATUSES, type Player, type Relation, type Traits } from './player.ts';
 
 // Every fragment in this file reads the current instant from $1. Intervals are in hours, because
